@@ -1,0 +1,3 @@
+export * from './distance.js';
+export * from './search/words.js';
+export * from './taxonomy.js';
