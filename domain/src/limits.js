@@ -1,0 +1,22 @@
+export const DISCOVERY_LIMITS = {
+  queryLength: 100,
+  rangeDays: 366,
+  hiddenItems: 5000,
+  pageSize: 100,
+};
+
+export const EXPERIENCE_LIMITS = {
+  titleMin: 3,
+  titleMax: 80,
+  description: 2000,
+  address: 200,
+  town: 80,
+  phone: 30,
+  website: 500,
+  priceCents: 100_000_000,
+  hoursRows: 42,
+  occurrences: 400,
+  repeats: 14,
+  skippedDays: 100,
+  photos: 8,
+};

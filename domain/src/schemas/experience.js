@@ -1,0 +1,133 @@
+import * as z from 'zod';
+import { EXPERIENCE_LIMITS as LIMITS } from '../limits.js';
+import { neighbourAt } from '../outline/index.js';
+import { formatRand } from '../price.js';
+import { BUDGETS, CATEGORIES, PROVINCES, TAGS } from '../taxonomy.js';
+import { toTimetable } from '../time/timetable.js';
+import { YEAR_OUT_OF_RANGE, calendarDay, latitude, longitude, oneOf, plainText } from './common.js';
+
+/** A field that may be absent, null or blank, all of which give null. */
+const unsetOr = (schema) =>
+  z
+    .preprocess(
+      (value) => (typeof value === 'string' && value.trim() === '' ? null : value),
+      schema.nullable(),
+    )
+    .default(null);
+
+const listOf = (label, schema, maxLength) =>
+  z
+    .array(schema, `${label} must be a list`)
+    .max(maxLength, `${label} can have at most ${maxLength} entries`)
+    .default(() => []);
+
+const BAD_WEEKDAY = 'A weekday is a number from 0 (Sunday) to 6';
+const BAD_CLOCK = 'A time must be written HH:mm, from 00:00 to 23:59';
+const clock = z.string(BAD_CLOCK).regex(/^([01]\d|2[0-3]):[0-5]\d$/, BAD_CLOCK);
+
+export const hoursRowSchema = z.object({
+  weekday: z.int(BAD_WEEKDAY).min(0, BAD_WEEKDAY).max(6, BAD_WEEKDAY),
+  opens: clock,
+  closes: clock,
+});
+
+const instant = z.iso
+  .datetime({ offset: true, error: 'A date must be an ISO 8601 time with its zone' })
+  .startsWith('20', YEAR_OUT_OF_RANGE)
+  .transform((text) => new Date(text).toISOString());
+
+export const occurrenceSchema = z
+  .object({ startsAt: instant, endsAt: instant })
+  .refine(({ startsAt, endsAt }) => endsAt > startsAt, 'A date must end after it starts');
+
+export const repeatSchema = hoursRowSchema
+  .extend({
+    week: unsetOr(z.literal([1, 2, 3, 4, -1], 'A week is 1 to 4, -1 for the last, or null')),
+    from: unsetOr(calendarDay),
+    until: unsetOr(calendarDay),
+    except: listOf('Skipped days', calendarDay, LIMITS.skippedDays),
+  })
+  .refine(
+    ({ from, until }) => !from || !until || from <= until,
+    'A repeat cannot end before it starts',
+  );
+
+const price = z
+  .int('A price must be a whole number of cents')
+  .min(0, 'A price cannot be negative')
+  .max(LIMITS.priceCents, `A price can be at most ${formatRand(LIMITS.priceCents)}`);
+
+export const phoneSchema = plainText('The phone number', LIMITS.phone).regex(
+  /^[(+]*(\d[ ()./-]*){7,15}$/,
+  'A phone number needs 7 to 15 digits and no letters',
+);
+
+export const websiteSchema = plainText('The website', LIMITS.website)
+  .overwrite((text) => (/^[a-z]+:/i.test(text) ? text : `https://${text}`))
+  .pipe(
+    z.url({
+      protocol: /^https?$/,
+      hostname: z.regexes.domain,
+      error: 'A website must be a web address, such as https://example.co.za',
+    }),
+  );
+
+/** What a curator writes. A draft needs only a title, but what it has must be well formed. */
+export const draftSchema = z.object(
+  {
+    title: plainText('The title', LIMITS.titleMax).min(
+      LIMITS.titleMin,
+      `The title needs at least ${LIMITS.titleMin} characters`,
+    ),
+    description: unsetOr(plainText('The description', LIMITS.description)),
+    category: unsetOr(oneOf('The category', CATEGORIES)),
+    budget: unsetOr(oneOf('The budget', BUDGETS)),
+    priceMinCents: unsetOr(price),
+    priceMaxCents: unsetOr(price),
+    lat: unsetOr(latitude),
+    lng: unsetOr(longitude),
+    address: unsetOr(plainText('The address', LIMITS.address)),
+    town: unsetOr(plainText('The town', LIMITS.town)),
+    province: unsetOr(oneOf('The province', PROVINCES)),
+    phone: unsetOr(phoneSchema),
+    website: unsetOr(websiteSchema),
+    tags: listOf('Tags', oneOf('A tag', TAGS), TAGS.length).transform((tags) => [...new Set(tags)]),
+    isHiddenGem: z.boolean('Hidden gem must be true or false').default(false),
+    hours: listOf('Hours', hoursRowSchema, LIMITS.hoursRows),
+    occurrences: listOf('Dates', occurrenceSchema, LIMITS.occurrences),
+    repeats: listOf('Repeats', repeatSchema, LIMITS.repeats),
+  },
+  'An experience must be an object',
+);
+
+/** What keeps a well-formed draft from being published, as `{field: message}`. */
+export function publishingProblems(draft) {
+  const { category, budget, priceMinCents: min, priceMaxCents: max, lat, lng } = draft;
+  const problems = {};
+  if (!category) problems.category = 'Choose a category';
+  if (!budget) problems.budget = 'Choose a budget';
+
+  if (budget === 'free' && (min || max)) {
+    problems[min ? 'priceMinCents' : 'priceMaxCents'] = 'A free experience cannot have a price';
+  } else if (min != null && max != null && min > max) {
+    problems.priceMaxCents = 'The highest price cannot be below the lowest';
+  }
+
+  if (lat == null || lng == null) {
+    problems[lat == null ? 'lat' : 'lng'] = 'A latitude and longitude are needed';
+  } else {
+    const country = neighbourAt({ lat, lng });
+    if (country) problems.lat = `This point is in ${country}, not South Africa`;
+  }
+
+  if (category === 'event' && toTimetable(draft).listedUntil === -Infinity) {
+    problems.occurrences = 'An event needs at least one date';
+  }
+  return problems;
+}
+
+export const publishableSchema = draftSchema.superRefine((draft, context) => {
+  for (const [field, message] of Object.entries(publishingProblems(draft))) {
+    context.addIssue({ code: 'custom', path: [field], message });
+  }
+});
