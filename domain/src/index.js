@@ -1,3 +1,4 @@
+export * from './discovery/index.js';
 export * from './distance.js';
 export * from './limits.js';
 export * from './price.js';

@@ -1,0 +1,111 @@
+import { TextIndex } from '../search/TextIndex.js';
+import { toUnitVector } from './Circle.js';
+import { TimetablePool } from './TimetablePool.js';
+import { kindOf, tagBitsOf } from './facets.js';
+
+/** Each column's array type, and how many values it has for a slot. */
+const COLUMNS = {
+  allSlots: [Uint32Array, 1],
+  points: [Float64Array, 2],
+  vectors: [Float64Array, 3],
+  kinds: [Uint8Array, 1],
+  tagBits: [Int32Array, 2],
+  thumbs: [Int32Array, 1],
+  timetableIds: [Int32Array, 1],
+  listedUntil: [Float64Array, 1],
+};
+
+const NO_TIMETABLE = -1;
+
+/**
+ * What discovery needs to know of each listing, in compact columns. A listing keeps one slot, its
+ * row number, for the table's life.
+ *
+ * The `slots…` methods give the candidates for a question. Here that is every slot; a subclass may
+ * narrow them with a spatial index, as long as it leaves out no slot that could match.
+ */
+export class ListingTable {
+  constructor() {
+    this.ids = [];
+    this.slotsById = new Map();
+    this.text = new TextIndex();
+    this.timetables = new TimetablePool();
+    this.resize(64);
+  }
+
+  get size() {
+    return this.ids.length;
+  }
+
+  resize(capacity) {
+    for (const [name, [ArrayType, width]] of Object.entries(COLUMNS)) {
+      const column = new ArrayType(capacity * width);
+      if (this[name]) column.set(this[name]);
+      this[name] = column;
+    }
+  }
+
+  addSlot(id) {
+    const slot = this.size;
+    if (slot === this.allSlots.length) this.resize(Math.ceil(slot * 1.5));
+    this.ids.push(id);
+    this.slotsById.set(id, slot);
+    this.allSlots[slot] = slot;
+    this.timetableIds[slot] = NO_TIMETABLE;
+    return slot;
+  }
+
+  /** Adds or replaces a listing, given its card's fields, and returns its slot. */
+  put(listing) {
+    const slot = this.slotsById.get(listing.id) ?? this.addSlot(listing.id);
+    this.points.set([listing.lat, listing.lng], slot * 2);
+    this.vectors.set(toUnitVector(listing), slot * 3);
+    this.kinds[slot] = kindOf(listing);
+    this.tagBits.set(tagBitsOf(listing.tags), slot * 2);
+    this.thumbs[slot] = listing.thumbsCount;
+    this.text.put(slot, listing);
+    this.setTimetable(slot, this.timetables.acquire(listing));
+    return slot;
+  }
+
+  remove(id) {
+    const slot = this.slotsById.get(id);
+    if (slot === undefined) return;
+    this.text.remove(slot);
+    this.setTimetable(slot, NO_TIMETABLE);
+  }
+
+  setTimetable(slot, timetableId) {
+    if (this.timetableIds[slot] !== NO_TIMETABLE) this.timetables.release(this.timetableIds[slot]);
+    this.timetableIds[slot] = timetableId;
+    this.listedUntil[slot] = this.timetableEntryAt(slot)?.timetable.listedUntil ?? -Infinity;
+  }
+
+  /** The pool's entry for a slot, or undefined once the listing is removed. */
+  timetableEntryAt(slot) {
+    return this.timetables.entries[this.timetableIds[slot]];
+  }
+
+  pointAt(slot) {
+    return { lat: this.points[slot * 2], lng: this.points[slot * 2 + 1] };
+  }
+
+  everySlot() {
+    return this.allSlots.subarray(0, this.size);
+  }
+
+  /** Given a Circle. */
+  slotsInCircle() {
+    return this.everySlot();
+  }
+
+  /** Given a Circle; only slots with dates are needed. */
+  datedSlotsInCircle() {
+    return this.everySlot();
+  }
+
+  /** Given `{west, south, east, north}`. */
+  slotsInBox() {
+    return this.everySlot();
+  }
+}

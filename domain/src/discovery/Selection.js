@@ -1,0 +1,110 @@
+import { reachInMetres } from '../distance.js';
+import { toWords } from '../search/words.js';
+import { NO_MATCH } from '../time/timetable.js';
+import { windowFor } from '../time/windows.js';
+import { Circle } from './Circle.js';
+import { acceptedKinds, tagBitsOf } from './facets.js';
+
+function hiddenSlots(table, ids = []) {
+  if (ids.length === 0) return null;
+  const slots = table.text.emptySet();
+  for (const id of ids) {
+    if (table.slotsById.has(id)) slots.add(table.slotsById.get(id));
+  }
+  return slots;
+}
+
+/** The slots of a bit set in the array type that every scan uses, which keeps the scans fast. */
+function listSlots(slotSet) {
+  const slots = new Uint32Array(slotSet.size());
+  let count = 0;
+  slotSet.forEach((slot) => {
+    slots[count++] = slot;
+  });
+  return slots;
+}
+
+/** The part of a query that its variations share: the hides, and the matches for its text. */
+function resolve(table, { q = '', hideId }) {
+  const words = toWords(q);
+  const named = words.length > 0 ? table.text.nameMatches(words) : null;
+  return { words, hidden: hiddenSlots(table, hideId), named, textSlots: named && listSlots(named) };
+}
+
+/**
+ * A query's filters and hides at one instant, as tests on a ListingTable's slots.
+ * The query has the fields of the HTTP API. `textSlots` lists what its text matches, if it has any.
+ */
+export class Selection {
+  constructor(table, query, now, resolved = resolve(table, query)) {
+    const window = windowFor(query, now);
+    this.table = table;
+    this.query = query;
+    this.now = now;
+    this.resolved = resolved;
+    this.hidden = resolved.hidden;
+    this.textSlots = resolved.textSlots;
+    this.circle = new Circle(table, query, reachInMetres(query.radiusKm));
+    this.kinds = acceptedKinds(query);
+    [this.lowTags, this.highTags] = tagBitsOf(query.tag);
+    this.windowVerdicts = window && table.timetables.verdictsOnWindow(window, now);
+    this.openVerdicts = query.openNow ? table.timetables.verdictsOnOpenNow(now) : null;
+  }
+
+  /** The same text and hides with other filters. */
+  with(change) {
+    return new Selection(this.table, { ...this.query, ...change }, this.now, this.resolved);
+  }
+
+  /** The same filters on what is similar to the text but no name match; null without text. */
+  similar() {
+    const { words, named } = this.resolved;
+    if (!named) return null;
+    const textSlots = listSlots(this.table.text.similarMatches(words).difference(named));
+    return new Selection(this.table, this.query, this.now, { ...this.resolved, textSlots });
+  }
+
+  /** Every slot that may match, each once. Valid until the table is next asked for slots. */
+  candidates() {
+    return this.textSlots ?? this.table.slotsInCircle(this.circle);
+  }
+
+  windowRank(slot) {
+    return this.windowVerdicts.rankOf(this.table.timetableIds[slot], this.now);
+  }
+
+  acceptsKind(slot) {
+    return this.kinds[this.table.kinds[slot]];
+  }
+
+  /** Tags, hides and time: everything but the text, the distance and the kind. */
+  acceptsDetails(slot) {
+    const { table, now, lowTags, highTags } = this;
+    return (
+      (table.tagBits[slot * 2] & lowTags) === lowTags &&
+      (table.tagBits[slot * 2 + 1] & highTags) === highTags &&
+      table.listedUntil[slot] > now &&
+      (this.hidden === null || !this.hidden.has(slot)) &&
+      (this.windowVerdicts === null || this.windowRank(slot) !== NO_MATCH) &&
+      (this.openVerdicts === null ||
+        this.openVerdicts.rankOf(table.timetableIds[slot], now) !== NO_MATCH)
+    );
+  }
+
+  /** Whether a candidate matches. */
+  accepts(slot) {
+    const { circle } = this;
+    return (
+      this.acceptsKind(slot) &&
+      (circle.reachM === Infinity || circle.holds(slot, circle.gapTo(slot))) &&
+      this.acceptsDetails(slot)
+    );
+  }
+
+  count() {
+    const slots = this.candidates();
+    let count = 0;
+    for (let i = 0; i < slots.length; i++) if (this.accepts(slots[i])) count++;
+    return count;
+  }
+}
