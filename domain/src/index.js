@@ -8,3 +8,4 @@ export * from './time/sast.js';
 export * from './time/timetable.js';
 export * from './time/windows.js';
 export * from './time/wording.js';
+export * from './towns/index.js';

@@ -1,7 +1,6 @@
 import { ListingTable } from './ListingTable.js';
 import { findTiles } from './browse.js';
 import { findFeed } from './feed.js';
-import { findMarkers, toPin } from './markers.js';
 import { findMatches } from './search.js';
 
 /**
@@ -53,10 +52,5 @@ export class CachedCatalogue {
 
   browse(query, now) {
     return { tiles: findTiles(this.table, query, now, (slot) => this.cards[slot].photo) };
-  }
-
-  map(query, now) {
-    const { pinSlots, clusters } = findMarkers(this.table, query, now);
-    return { pins: pinSlots.map((slot) => toPin(this.cards[slot])), clusters };
   }
 }

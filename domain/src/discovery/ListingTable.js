@@ -21,7 +21,7 @@ const NO_TIMETABLE = -1;
  * What discovery needs to know of each listing, in compact columns. A listing keeps one slot, its
  * row number, for the table's life.
  *
- * The `slots…` methods give the candidates for a question. Here that is every slot; a subclass may
+ * `slotsInCircle` gives the candidates for a question. Here that is every slot; a subclass may
  * narrow them with a spatial index, as long as it leaves out no slot that could match.
  */
 export class ListingTable {
@@ -78,12 +78,12 @@ export class ListingTable {
   setTimetable(slot, timetableId) {
     if (this.timetableIds[slot] !== NO_TIMETABLE) this.timetables.release(this.timetableIds[slot]);
     this.timetableIds[slot] = timetableId;
-    this.listedUntil[slot] = this.timetableEntryAt(slot)?.timetable.listedUntil ?? -Infinity;
+    this.listedUntil[slot] = this.timetableAt(slot)?.listedUntil ?? -Infinity;
   }
 
-  /** The pool's entry for a slot, or undefined once the listing is removed. */
-  timetableEntryAt(slot) {
-    return this.timetables.entries[this.timetableIds[slot]];
+  /** Undefined once the listing is removed. */
+  timetableAt(slot) {
+    return this.timetables.entries[this.timetableIds[slot]]?.timetable;
   }
 
   pointAt(slot) {
@@ -96,16 +96,6 @@ export class ListingTable {
 
   /** Given a Circle. */
   slotsInCircle() {
-    return this.everySlot();
-  }
-
-  /** Given a Circle; only slots with dates are needed. */
-  datedSlotsInCircle() {
-    return this.everySlot();
-  }
-
-  /** Given `{west, south, east, north}`. */
-  slotsInBox() {
     return this.everySlot();
   }
 }

@@ -15,9 +15,9 @@ export const kindOf = ({ category, budget, isHiddenGem }) =>
   (isHiddenGem ? 1 : 0);
 
 /** Tags as `[low, high]` bits. */
-export function tagBitsOf(tags = []) {
+export function tagBitsOf(tags) {
   const bits = [0, 0];
-  for (const tag of tags) {
+  for (const tag of tags ?? []) {
     const index = TAGS.indexOf(tag);
     if (index !== -1) bits[index >>> 5] |= 1 << index;
   }

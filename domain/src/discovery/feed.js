@@ -10,8 +10,8 @@ const NEARBY = { radiusKm: 5, limit: 10 };
 const soonestFirst = (a, b) => a.start - b.start || nearestFirst(a, b);
 
 function weekendRail(selection) {
-  const { table, circle } = selection;
-  const slots = table.datedSlotsInCircle(circle);
+  const { circle } = selection;
+  const slots = selection.candidates();
   const dated = [];
   let latestStart = Infinity;
   for (let i = 0; i < slots.length; i++) {

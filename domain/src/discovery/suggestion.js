@@ -12,7 +12,7 @@ function widerRadius(selection) {
  */
 export function suggestChange(selection, tally) {
   const { query } = selection;
-  const { radiusKm, tag = [] } = query;
+  const { radiusKm, tag } = query;
 
   // The search's own tally already covers every category, budget and gem.
   const changesOfKind = [{ category: null }, { budget: null }, { hiddenGem: null }].map(
@@ -23,7 +23,7 @@ export function suggestChange(selection, tally) {
     query.date && { date: null },
     query.from && { from: null, to: null },
     query.openNow && { openNow: null },
-    tag.length > 0 && { tag: null },
+    tag?.length > 0 && { tag: null },
   ]
     .filter(Boolean)
     .map((change) => ({ change, total: selection.with(change).count() }));

@@ -101,15 +101,6 @@ function checkDateRange({ value: { date, from, to }, issues }) {
   else if (days > LIMITS.rangeDays) refuse('to', 'A date range can be at most a year long');
 }
 
-const BAD_BBOX = 'bbox must be four numbers: west,south,east,north';
-const bbox = z.preprocess(
-  toList,
-  z
-    .array(z.preprocess(toNumber, z.number(BAD_BBOX)), BAD_BBOX)
-    .length(4, BAD_BBOX)
-    .refine(([west, south, east, north]) => west <= east && south <= north, BAD_BBOX),
-);
-
 export const feedQuerySchema = z.object({
   ...place,
   category: filters.category,
@@ -125,13 +116,3 @@ export const searchQuerySchema = z
 export const browseQuerySchema = z.object({ ...place, ...hides });
 
 export const detailQuerySchema = z.object(hides);
-
-export const mapQuerySchema = z
-  .object({
-    ...place,
-    ...filters,
-    ...hides,
-    bbox,
-    zoom: z.preprocess(toNumber, between(z.number, 0, 24, 'zoom must be a number from 0 to 24')),
-  })
-  .check(checkDateRange);
