@@ -1,0 +1,31 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import dotenv from 'dotenv';
+import importFiles from './commands/import.js';
+import serve from './commands/serve.js';
+import { readConfig } from './config.js';
+import { UserError } from './errors.js';
+
+dotenv.config({ quiet: true, path: new URL('../../.env', import.meta.url) });
+
+const collect = (value, earlier = []) => [...earlier, value];
+
+program.name('local-experiences').description('Serves and fills the catalogue of things to do');
+program
+  .command('serve')
+  .description('serve the API and the web app')
+  .option('--samples', 'load the sample listings first')
+  .option('--samples-if-new', 'load them only into an empty embedded database')
+  .action((options) => serve(readConfig(process.env), options));
+program
+  .command('import <files...>')
+  .description('load places from CSV or GeoJSON, as drafts')
+  .option('--publish', 'publish them')
+  .option('--set <FIELD=VALUE>', 'fill a field that a row leaves empty', collect)
+  .option('--map <FIELD=COLUMN>', 'read a field from this column', collect)
+  .action((files, options) => importFiles(readConfig(process.env), files, options));
+
+await program.parseAsync().catch((error) => {
+  console.error(error instanceof UserError || error.syscall ? error.message : error);
+  process.exitCode = 1;
+});
