@@ -1,0 +1,34 @@
+import PropTypes from 'prop-types';
+import { Pressable, Text } from 'react-native';
+import Icon from './Icon';
+
+const VARIANTS = {
+  filled: { box: 'bg-brand px-4', text: 'text-white', tone: 'white' },
+  outlined: { box: 'border border-accent px-4', text: 'text-accent', tone: 'accent' },
+  inverse: { box: 'bg-white px-8', text: 'text-brand', tone: 'brand' },
+  plain: { box: '', text: 'text-accent', tone: 'accent' },
+  link: { box: '', text: 'text-white underline', tone: 'white' },
+};
+
+export default function Button({ label, icon, variant = 'filled', className = '', onPress }) {
+  const { box, text, tone } = VARIANTS[variant];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className={`min-h-11 flex-row items-center justify-center gap-1.5 rounded-xl active:opacity-70 ${box} ${className}`}
+    >
+      {icon && <Icon name={icon} size={16} tone={tone} />}
+      <Text className={`shrink font-medium text-sm ${text}`}>{label}</Text>
+    </Pressable>
+  );
+}
+
+Button.propTypes = {
+  label: PropTypes.string.isRequired,
+  icon: PropTypes.string,
+  variant: PropTypes.string,
+  className: PropTypes.string,
+  onPress: PropTypes.func.isRequired,
+};

@@ -1,0 +1,38 @@
+import { BUDGET_LABELS, formatDistance } from '@local-experiences/domain';
+import PropTypes from 'prop-types';
+import { Pressable, View } from 'react-native';
+import CardMarks from './CardMarks';
+import HeartButton from './HeartButton';
+import Photo from './Photo';
+import PhotoCaption from './PhotoCaption';
+import StatusRow from './StatusRow';
+import { cardShape, clockShape } from '../utils/shapes';
+
+export default function ExperienceCard({ card, clock, onOpen }) {
+  return (
+    <View
+      testID="card"
+      className="mx-4 mb-3 overflow-hidden rounded-2xl border border-line bg-card"
+    >
+      <Pressable role="link" onPress={() => onOpen(card)} className="active:opacity-80">
+        <View>
+          <Photo photo={card.photo} size="cardUrl" category={card.category} ratio={16 / 9} />
+          <PhotoCaption title={card.title} note={formatDistance(card.distanceM)} />
+          <View className="absolute left-2.5 top-2.5">
+            <CardMarks card={card} />
+          </View>
+        </View>
+        <View className="p-3">
+          <StatusRow card={card} clock={clock} price={BUDGET_LABELS[card.budget]} />
+        </View>
+      </Pressable>
+      <HeartButton card={card} className="absolute right-2.5 top-2.5" />
+    </View>
+  );
+}
+
+ExperienceCard.propTypes = {
+  card: cardShape.isRequired,
+  clock: clockShape.isRequired,
+  onOpen: PropTypes.func.isRequired,
+};

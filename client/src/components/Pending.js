@@ -1,0 +1,28 @@
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+import Button from './Button';
+import EmptyState from './EmptyState';
+
+/** Skeleton cards while a reply is awaited, or a way to try again when it failed. */
+export default function Pending({ hasFailed, onRetry }) {
+  if (hasFailed) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="We couldn't load this"
+        hint="Check your signal, then try again."
+      >
+        <Button label="Try again" onPress={() => onRetry()} />
+      </EmptyState>
+    );
+  }
+  return (
+    <View role="progressbar" aria-label="Loading" className="gap-3 p-4">
+      {[1, 2, 3].map((key) => (
+        <View key={key} className="h-60 rounded-2xl bg-line" />
+      ))}
+    </View>
+  );
+}
+
+Pending.propTypes = { hasFailed: PropTypes.bool, onRetry: PropTypes.func.isRequired };

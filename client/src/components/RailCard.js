@@ -1,0 +1,54 @@
+import {
+  BUDGET_LABELS,
+  formatDateTimes,
+  formatDistance,
+  nextDate,
+  toTimetable,
+} from '@local-experiences/domain';
+import PropTypes from 'prop-types';
+import { Pressable, Text, View } from 'react-native';
+import DateBadge from './DateBadge';
+import Icon from './Icon';
+import Photo from './Photo';
+import SampleMark from './SampleMark';
+import { cardShape, clockShape } from '../utils/shapes';
+
+/** With a `dateWindow`, only a date inside it is shown. */
+export default function RailCard({ card, clock, dateWindow, onOpen }) {
+  const from = Math.max(clock.now, dateWindow?.from ?? 0);
+  const next = nextDate(toTimetable(card), from);
+  const date = next && next.start < (dateWindow?.to ?? Infinity) ? next : null;
+  const note = date ? formatDateTimes(date, clock.now, clock) : BUDGET_LABELS[card.budget];
+  return (
+    <Pressable role="link" onPress={() => onOpen(card)} className="w-[156px] active:opacity-80">
+      <View className="overflow-hidden rounded-[14px]">
+        <Photo photo={card.photo} size="thumbUrl" category={card.category} ratio={3 / 2} />
+        {date && (
+          <DateBadge
+            instant={Math.max(date.start, from)}
+            className="absolute left-1.5 top-1.5 rounded-lg bg-card"
+          />
+        )}
+        {card.isSample && (
+          <View className="absolute bottom-1.5 right-1.5">
+            <SampleMark />
+          </View>
+        )}
+      </View>
+      <Text numberOfLines={1} className="mt-1.5 font-medium text-sm text-ink">
+        {card.title}
+      </Text>
+      <Text numberOfLines={1} className="font-regular text-xs text-muted">
+        {formatDistance(card.distanceM)} · <Icon name="thumbs-up-outline" size={11} tone="muted" />{' '}
+        {card.thumbsCount} · {note}
+      </Text>
+    </Pressable>
+  );
+}
+
+RailCard.propTypes = {
+  card: cardShape.isRequired,
+  clock: clockShape.isRequired,
+  dateWindow: PropTypes.object,
+  onOpen: PropTypes.func.isRequired,
+};

@@ -1,0 +1,135 @@
+import { BUDGET_LABELS, formatDistance, metresBetween, priceLine } from '@local-experiences/domain';
+import PropTypes from 'prop-types';
+import { Linking, ScrollView, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Banner from '../components/Banner';
+import Button from '../components/Button';
+import CardMarks from '../components/CardMarks';
+import EmptyState from '../components/EmptyState';
+import HeartButton from '../components/HeartButton';
+import IconButton from '../components/IconButton';
+import OfflineBanner from '../components/OfflineBanner';
+import Pending from '../components/Pending';
+import PhotoCarousel from '../components/PhotoCarousel';
+import Rail from '../components/Rail';
+import Schedule from '../components/Schedule';
+import SectionTitle from '../components/SectionTitle';
+import StatusRow from '../components/StatusRow';
+import useClock from '../hooks/useClock';
+import { useExperience } from '../hooks/useDiscovery';
+import { usePlaceStore } from '../stores/placeStore';
+import useOpenDetail from '../hooks/useOpenDetail';
+import { directionsUrl } from '../utils/directionsUrl';
+
+export default function DetailScreen({ navigation, route }) {
+  const { experience, isGone, isOffline, hasFailed, refresh } = useExperience(route.params.id);
+  const location = usePlaceStore((state) => state.location);
+  const clock = useClock();
+  const handleOpen = useOpenDetail();
+  const insets = useSafeAreaInsets();
+  const handleBack = () =>
+    navigation.canGoBack()
+      ? navigation.goBack()
+      : navigation.replace(location ? 'Tabs' : 'Onboarding');
+
+  const back = (
+    <View className="absolute left-3" style={{ top: insets.top + 12 }}>
+      <IconButton
+        icon="arrow-back"
+        label="Back"
+        tone="white"
+        className="bg-black/60"
+        onPress={handleBack}
+      />
+    </View>
+  );
+  if (!experience) {
+    return (
+      <View className="flex-1 bg-page pt-20">
+        {isGone ? (
+          <EmptyState icon="compass-outline" title="No longer available" />
+        ) : (
+          <Pending hasFailed={hasFailed} onRetry={refresh} />
+        )}
+        {back}
+      </View>
+    );
+  }
+
+  const { photo, photos = photo ? [photo] : [], phone, website, nearby } = experience;
+  const budget = BUDGET_LABELS[experience.budget];
+  const where = [location && formatDistance(metresBetween(location, experience)), experience.town];
+  return (
+    <View className="flex-1 bg-page">
+      <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom + 24 }}>
+        <PhotoCarousel photos={photos} category={experience.category} />
+        {isOffline && <OfflineBanner />}
+        <View className="gap-2 px-4 pt-4">
+          <CardMarks card={experience} />
+          <View className="flex-row items-center gap-2">
+            <Text role="heading" className="flex-1 font-heavy text-[22px] text-accent">
+              {experience.title}
+            </Text>
+            <HeartButton card={experience} className="border border-accent" />
+          </View>
+          <Text className="font-regular text-sm text-muted">
+            {where.filter(Boolean).join(' · ')}
+            {nearby && <Text className="font-medium text-ink"> · {priceLine(experience)}</Text>}
+          </Text>
+          <StatusRow
+            card={experience}
+            clock={clock}
+            price={experience.budget === 'free' && nearby ? '' : budget}
+          />
+          {experience.description && (
+            <Text className="font-regular text-sm leading-5 text-ink">
+              {experience.description}
+            </Text>
+          )}
+        </View>
+        {experience.isSample && <Banner text="Sample listing: check details before you go" />}
+        <Schedule experience={experience} clock={clock} />
+        <SectionTitle title="Address" />
+        <View className="gap-2.5 px-4">
+          <Text className="font-regular text-sm text-ink">
+            {[...new Set([experience.address, experience.town, experience.province])]
+              .filter(Boolean)
+              .join(', ')}
+          </Text>
+          <Button
+            icon="navigate"
+            label="Directions"
+            onPress={() => Linking.openURL(directionsUrl(experience))}
+          />
+          <View className="flex-row gap-2">
+            {phone && (
+              <Button
+                className="flex-1"
+                variant="outlined"
+                icon="call-outline"
+                label="Phone"
+                onPress={() => Linking.openURL(`tel:${phone.replace(/[^+\d]/g, '')}`)}
+              />
+            )}
+            {website && (
+              <Button
+                className="flex-1"
+                variant="outlined"
+                icon="globe-outline"
+                label="Website"
+                onPress={() => Linking.openURL(website)}
+              />
+            )}
+          </View>
+        </View>
+        {nearby && <Rail title="Nearby" cards={nearby} clock={clock} onOpen={handleOpen} />}
+      </ScrollView>
+      {back}
+    </View>
+  );
+}
+
+DetailScreen.propTypes = {
+  navigation: PropTypes.object.isRequired,
+  route: PropTypes.object.isRequired,
+};

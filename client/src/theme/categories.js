@@ -1,0 +1,9 @@
+export const CATEGORY_LOOKS = {
+  family: { colour: '#0369a1', icon: 'happy' },
+  market: { colour: '#a16207', icon: 'basket' },
+  event: { colour: '#7e22ce', icon: 'ticket' },
+  outdoor: { colour: '#15803d', icon: 'leaf' },
+  food: { colour: '#c2410c', icon: 'restaurant' },
+  culture: { colour: '#be185d', icon: 'color-palette' },
+  nightlife: { colour: '#3730a3', icon: 'moon' },
+};

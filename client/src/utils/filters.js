@@ -1,0 +1,41 @@
+import { BUDGET_LABELS, CATEGORY_LABELS, TAG_LABELS } from '@local-experiences/domain';
+
+export const LIST_LABELS = { category: CATEGORY_LABELS, budget: BUDGET_LABELS, tag: TAG_LABELS };
+export const DATE_LABELS = { today: 'Today', weekend: 'This weekend' };
+
+const FILTER_NAMES = {
+  category: 'the category',
+  budget: 'the budget',
+  tag: 'the tags',
+  date: 'the date',
+  openNow: '"Open now"',
+  hiddenGem: '"Hidden gems"',
+  radiusKm: 'the distance',
+};
+
+export const isOn = (filters, field, value) =>
+  field in LIST_LABELS ? Boolean(filters[field]?.includes(value)) : filters[field] === value;
+
+export function toggled(filters, field, value) {
+  const wasOn = isOn(filters, field, value);
+  if (!(field in LIST_LABELS)) return { ...filters, [field]: wasOn ? null : value };
+  const others = (filters[field] ?? []).filter((other) => other !== value);
+  return { ...filters, [field]: wasOn ? others : [...others, value] };
+}
+
+/** The filters that are on, as `[field, value, label]`. */
+export const activeOptions = (filters) =>
+  [
+    ...Object.entries(LIST_LABELS).flatMap(([field, labels]) =>
+      (filters[field] ?? []).map((value) => [field, value, labels[value]]),
+    ),
+    ['date', filters.date, DATE_LABELS[filters.date]],
+    ['openNow', filters.openNow, 'Open now'],
+    ['hiddenGem', filters.hiddenGem, 'Hidden gems'],
+    ['radiusKm', filters.radiusKm, `Within ${filters.radiusKm} km`],
+  ].filter(([, value]) => value);
+
+export const describeSuggestion = ({ change, total }) =>
+  change.radiusKm
+    ? `${total} within ${change.radiusKm} km`
+    : `${total} without ${FILTER_NAMES[Object.keys(change)[0]]}`;

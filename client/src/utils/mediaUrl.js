@@ -1,0 +1,3 @@
+import { serverUrl } from '../services/api';
+
+export const mediaUrl = (url) => (url.startsWith('/') ? serverUrl(url) : url);

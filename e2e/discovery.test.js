@@ -1,0 +1,161 @@
+/** The web build in Chromium, against the real server with the samples, on a Wednesday. */
+import { formatDistance, metresBetween, searchTowns } from '@local-experiences/domain';
+import { chromium } from 'playwright-core';
+import { importSamples } from '../server/src/importer/samples.js';
+import { startTestServer } from '../server/__tests__/support/testServer.js';
+
+const WEDNESDAY = Date.parse('2027-01-06T10:00+02:00');
+const [STELLENBOSCH] = searchTowns('Stellenbosch');
+let server, browser, page, samples, pageErrors;
+
+const button = (name) => page.getByRole('button', { name, exact: true });
+const cards = () => page.getByTestId('card').filter({ visible: true });
+const see = (text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+const fetchItems = async (path) =>
+  (
+    await (
+      await fetch(`${server.url}/api/v1${path}&lat=${STELLENBOSCH.lat}&lng=${STELLENBOSCH.lng}`)
+    ).json()
+  ).items;
+
+async function openApp(options) {
+  page = await browser.newPage({
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'Africa/Johannesburg',
+    ...options,
+  });
+  page.on('pageerror', (error) => pageErrors.push(error.message));
+  page.setDefaultTimeout(20_000);
+  await page.clock.setSystemTime(WEDNESDAY);
+  await page.goto(server.url);
+}
+
+async function chooseTown(typed, name) {
+  await page.getByLabel('Search for a town').fill(typed);
+  await page.getByRole('button').filter({ hasText: name }).first().click();
+  await button(`Change location: ${name}`).waitFor();
+}
+
+async function openFeed() {
+  await openApp();
+  await button('Choose a town instead').click();
+  await chooseTown('Stell', 'Stellenbosch');
+  await see('Nearest first');
+}
+
+const atPosition = (latitude, longitude) => ({
+  permissions: ['geolocation'],
+  geolocation: { latitude, longitude, accuracy: 3000 },
+});
+
+beforeAll(async () => {
+  server = await startTestServer(() => WEDNESDAY);
+  samples = await importSamples(server.stores);
+  await server.importText(
+    'title,category,budget,lat,lng,dates\nSaturday Lantern Walk,event,free,-33.936,18.86,2027-01-09 05:00/2027-01-09 07:00',
+  );
+  browser = await chromium.launch({ executablePath: process.env.CHROME_PATH });
+});
+afterAll(() => Promise.all([browser?.close(), server?.close()]));
+beforeEach(() => {
+  pageErrors = [];
+});
+afterEach(async () => {
+  await page?.close();
+  expect(pageErrors).toEqual([]);
+});
+
+test('every sample loads cleanly', () => {
+  expect(samples).toMatchObject({ added: 420, refused: [], warnings: [] });
+});
+
+test('acceptance 1: with location denied, Stellenbosch gives distances from it', async () => {
+  await openApp({ permissions: [] });
+  await button('Use my location').click();
+  await chooseTown('Stell', 'Stellenbosch');
+  const [nearest] = await fetchItems('/feed?');
+  const text = await cards().filter({ hasText: nearest.title }).textContent();
+  expect(text).toContain(formatDistance(metresBetween(STELLENBOSCH, nearest)));
+});
+
+test("acceptance 3: on Wednesday, Saturday's event is in This weekend", async () => {
+  await openFeed();
+  expect(await page.getByRole('region', { name: 'This weekend' }).textContent()).toContain(
+    'Saturday Lantern Walk',
+  );
+});
+
+test('acceptance 6: "wine", free and within 20 km', async () => {
+  await openFeed();
+  await page.getByLabel('Search', { exact: true }).click();
+  await page.getByLabel('Search by name').fill('wine');
+  await button('Filters').click();
+  await page.getByLabel(/^Free \d/).click();
+  await page.getByLabel('20 km', { exact: true }).click();
+  const expected = await fetchItems('/experiences?q=wine&budget=free&radiusKm=20');
+  await page.getByRole('button', { name: `Show ${expected.length} result` }).click();
+  await see(`${expected.length} found`);
+  await cards().first().waitFor();
+  for (const text of await cards().allTextContents())
+    expect(expected.some(({ title }) => text.includes(title))).toBe(true);
+});
+
+test('an approximate fix in Soweto loads the feed', async () => {
+  await openApp(atPosition(-26.2678, 27.8585));
+  await button('Use my location').click();
+  await see('Nearest first');
+  expect(await button('Change location: Near Soweto').count()).toBe(1);
+});
+
+test('a fix in London opens the picker, saying why', async () => {
+  await openApp(atPosition(51.5, -0.12));
+  await button('Use my location').click();
+  expect(await page.getByRole('alert').textContent()).toContain('outside South Africa');
+});
+
+test('a fix that never comes opens the picker', async () => {
+  await openApp(atPosition(-26, 28));
+  await page.evaluate('navigator.geolocation.getCurrentPosition = () => {}');
+  await button('Use my location').click();
+  expect(await page.getByRole('alert').textContent()).toContain("couldn't find your position");
+});
+
+test('an empty feed offers a distance that reaches something', async () => {
+  await openFeed();
+  await button('Change location: Stellenbosch').click();
+  await chooseTown('Kenhardt', 'Kenhardt');
+  await button('Within 100 km').click();
+  await page.getByLabel('10 km', { exact: true }).click();
+  await see('Nothing here yet — try a wider distance');
+  await page.getByRole('button', { name: /^Show within/ }).click();
+  expect(await cards().first().textContent()).toContain(' km');
+});
+
+test('Back keeps the scroll position, and a restart without the server keeps cards and hearts', async () => {
+  await openFeed();
+  const [{ title }] = await fetchItems('/feed?');
+  await button(`Save ${title}`).click();
+  const card = cards().filter({ hasText: title });
+  await card.click({ trial: true });
+  const before = await card.boundingBox();
+  await card.click();
+  await see('Nearby');
+  expect(page.url()).toMatch(/\/experiences\/[\da-f-]{36}$/);
+  await button('Back').click();
+  await see('Nearest first');
+  expect(await card.boundingBox()).toEqual(before);
+
+  await page.waitForFunction('localStorage["query-cache"]?.includes("detail")');
+  await page.route('**/api/**', (route) => route.abort());
+  await page.clock.setSystemTime(WEDNESDAY + 3_600_000);
+  await page.reload();
+  await see('Offline');
+  await button(`Unsave ${title}`).waitFor();
+  await card.click();
+  await see('Nearby');
+  await button('Back').click();
+
+  await page.getByLabel('Search', { exact: true }).click();
+  await page.getByLabel('Search by name').fill(title);
+  await see('1 found');
+});

@@ -1,0 +1,1 @@
+export default { transform: {}, testTimeout: 120_000 };
