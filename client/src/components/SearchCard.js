@@ -20,7 +20,7 @@ export default function SearchCard({ label, value, onChange, children }) {
           maxLength={DISCOVERY_LIMITS.queryLength}
           autoCorrect={false}
           returnKeyType="search"
-          className="min-h-12 min-w-0 flex-1 font-regular text-base text-ink"
+          className="min-h-12 min-w-0 flex-1 font-regular text-base text-ink web:outline-none"
         />
         {value !== '' && (
           <IconButton

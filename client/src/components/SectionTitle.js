@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 
 export default function SectionTitle({ title, children }) {
   return (
-    <View className="mt-1 min-h-11 flex-row flex-wrap items-center justify-between px-4">
+    <View className="mt-1 min-h-11 flex-row flex-wrap content-center items-center justify-between px-4">
       <Text role="heading" className="font-heavy text-lg text-ink">
         {title}
       </Text>

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import useAreStoresReady from '../hooks/useAreStoresReady';
 import DetailScreen from '../screens/DetailScreen';
@@ -15,6 +16,7 @@ import usePalette from '../theme/usePalette';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
+const TAB_BAR_HEIGHT = 56;
 const TAB_ICONS = { Feed: 'compass', Search: 'search' };
 const SCREEN_PATHS = {
   Onboarding: 'welcome',
@@ -25,11 +27,13 @@ const SCREEN_PATHS = {
 const DOCUMENT_TITLE = { formatter: () => 'Local Experiences' };
 
 function Tabs() {
+  const { bottom } = useSafeAreaInsets();
   const palette = usePalette();
   const screenOptions = ({ route }) => ({
     headerShown: false,
     tabBarInactiveTintColor: palette.muted,
-    tabBarLabelStyle: { fontFamily: 'InterSemiBold', fontSize: 11 },
+    tabBarLabelStyle: { fontFamily: 'InterSemiBold', fontSize: 11, lineHeight: 14 },
+    tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
     tabBarAccessibilityLabel: route.name,
     tabBarIcon: ({ focused }) => (
       <Icon
@@ -71,7 +75,11 @@ export default function AppNavigator() {
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
-        <Stack.Screen name="LocationPicker" component={LocationPickerScreen} />
+        <Stack.Screen
+          name="LocationPicker"
+          navigationKey={String(hasLocation)}
+          component={LocationPickerScreen}
+        />
         <Stack.Screen name="Detail" component={DetailScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -18,19 +18,17 @@ import StatusRow from '../components/StatusRow';
 import useClock from '../hooks/useClock';
 import { useExperience } from '../hooks/useDiscovery';
 import { usePlaceStore } from '../stores/placeStore';
+import useGoBack from '../hooks/useGoBack';
 import useOpenDetail from '../hooks/useOpenDetail';
 import { directionsUrl } from '../utils/directionsUrl';
 
-export default function DetailScreen({ navigation, route }) {
+export default function DetailScreen({ route }) {
   const { experience, isGone, isOffline, hasFailed, refresh } = useExperience(route.params.id);
   const location = usePlaceStore((state) => state.location);
   const clock = useClock();
   const handleOpen = useOpenDetail();
   const insets = useSafeAreaInsets();
-  const handleBack = () =>
-    navigation.canGoBack()
-      ? navigation.goBack()
-      : navigation.replace(location ? 'Tabs' : 'Onboarding');
+  const handleBack = useGoBack();
 
   const back = (
     <View className="absolute left-3" style={{ top: insets.top + 12 }}>
@@ -130,6 +128,5 @@ export default function DetailScreen({ navigation, route }) {
 }
 
 DetailScreen.propTypes = {
-  navigation: PropTypes.object.isRequired,
   route: PropTypes.object.isRequired,
 };

@@ -10,6 +10,7 @@ import IconButton from '../components/IconButton';
 import Pill from '../components/Pill';
 import PillGroup from '../components/PillGroup';
 import SearchCard from '../components/SearchCard';
+import useGoBack from '../hooks/useGoBack';
 import useLocate from '../hooks/useLocate';
 import { usePlaceStore } from '../stores/placeStore';
 
@@ -22,16 +23,14 @@ const SUGGESTIONS = 7;
 
 export default function LocationPickerScreen({ navigation, route }) {
   const [text, setText] = useState('');
-  const { recentTowns, chooseTown } = usePlaceStore();
+  const { location, recentTowns, chooseTown } = usePlaceStore();
   const { locate, isLocating } = useLocate();
   const towns = useMemo(() => searchTowns(text, SUGGESTIONS), [text]);
   const reason = REASONS[route.params?.reason];
 
-  const handleLeave = () => {
-    if (!usePlaceStore.getState().location) navigation.popTo('Onboarding');
-    else if (navigation.getState().routes[0].name === 'Tabs') navigation.goBack();
-    else navigation.reset({ routes: [{ name: 'Tabs' }] });
-  };
+  const handleBack = useGoBack();
+  // A first location replaces the whole stack with the feed.
+  const handleLeave = () => location && handleBack();
   const handleChoose = (town) => {
     chooseTown(town);
     handleLeave();
@@ -54,7 +53,7 @@ export default function LocationPickerScreen({ navigation, route }) {
     >
       <Header>
         <View className="-ml-3 flex-row items-center">
-          <IconButton icon="arrow-back" label="Back" tone="white" onPress={handleLeave} />
+          <IconButton icon="arrow-back" label="Back" tone="white" onPress={handleBack} />
           <Text role="heading" className="font-heavy text-[26px] text-white">
             Where to?
           </Text>
