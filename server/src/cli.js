@@ -1,7 +1,9 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import dotenv from 'dotenv';
+import showCoverage from './commands/coverage.js';
 import importFiles from './commands/import.js';
+import removeSamples from './commands/samples.js';
 import serve from './commands/serve.js';
 import { readConfig } from './config.js';
 import { UserError } from './errors.js';
@@ -24,6 +26,17 @@ program
   .option('--set <FIELD=VALUE>', 'fill a field that a row leaves empty', collect)
   .option('--map <FIELD=COLUMN>', 'read a field from this column', collect)
   .action((files, options) => importFiles(readConfig(process.env), files, options));
+program
+  .command('coverage')
+  .description('count published items by province and category')
+  .option('--json', 'print JSON')
+  .action((options) => showCoverage(readConfig(process.env), options));
+program
+  .command('samples')
+  .description('manage the sample listings')
+  .command('remove')
+  .description('archive the sample listings')
+  .action(() => removeSamples(readConfig(process.env)));
 
 await program.parseAsync().catch((error) => {
   console.error(error instanceof UserError || error.syscall ? error.message : error);

@@ -1,20 +1,21 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import Button from './Button';
+import DateRange from './DateRange';
+import DistanceSlider from './DistanceSlider';
 import Pill from './Pill';
 import PillGroup from './PillGroup';
-import RadiusPills from './RadiusPills';
 import Sheet from './Sheet';
-import { DATE_LABELS, LIST_LABELS, isOn, toggled } from '../utils/filters';
+import { ANY_DATE, DATE_LABELS, LIST_LABELS, isOn, toggled } from '../utils/filters';
 
-const RADII_KM = [1, 2, 5, 10, 20, 25, 50, 100, 200];
+const withCount = (label, count) => (count === undefined ? label : `${label} (${count})`);
 
-export default function FilterSheet({ isOpen, filters, results, onChange, onClose }) {
+export default function FilterSheet({ isOpen, filters, results, today, onChange, onClose }) {
   const counts = results?.counts;
   const option = (field, value, label, count) => (
     <Pill
       key={label}
-      label={counts ? `${label} ${count ?? 0}` : label}
+      label={withCount(label, count)}
       isChosen={isOn(filters, field, value)}
       onPress={() => onChange(toggled(filters, field, value))}
     />
@@ -42,20 +43,39 @@ export default function FilterSheet({ isOpen, filters, results, onChange, onClos
         {option('hiddenGem', true, 'Hidden gems', counts?.hiddenGem)}
       </PillGroup>
       <PillGroup title="Budget">{options('budget')}</PillGroup>
-      <PillGroup title="Distance">
-        <RadiusPills
-          steps={RADII_KM}
-          radiusKm={filters.radiusKm}
-          onChoose={(radiusKm) => onChange({ ...filters, radiusKm })}
+      <DistanceSlider
+        radiusKm={filters.radiusKm}
+        onChange={(radiusKm) => onChange({ ...filters, radiusKm })}
+      />
+      <PillGroup title="Date">
+        <Pill
+          label={withCount('Any', counts?.date?.any)}
+          isChosen={!filters.date && !filters.from}
+          onPress={() => onChange({ ...filters, ...ANY_DATE })}
+        />
+        {options('date', DATE_LABELS)}
+        <Pill
+          icon="calendar-outline"
+          label="Pick dates"
+          isChosen={Boolean(filters.from)}
+          onPress={() => onChange(toggled(filters, 'from', filters.from ?? today))}
         />
       </PillGroup>
-      <PillGroup title="Date">{options('date', DATE_LABELS)}</PillGroup>
-      <PillGroup title="Tags">{options('tag')}</PillGroup>
+      {filters.from && (
+        <DateRange
+          from={filters.from}
+          to={filters.to}
+          today={today}
+          onChange={(range) => onChange({ ...filters, ...range })}
+        />
+      )}
+      {options('tag').length > 0 && <PillGroup title="Tags">{options('tag')}</PillGroup>}
     </Sheet>
   );
 }
 
 FilterSheet.propTypes = {
+  today: PropTypes.string.isRequired,
   isOpen: PropTypes.bool.isRequired,
   filters: PropTypes.object.isRequired,
   results: PropTypes.object,

@@ -2,8 +2,8 @@ import { RADIUS_STEPS_KM } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
 import Pill from './Pill';
 
-export default function RadiusPills({ steps = RADIUS_STEPS_KM, radiusKm, onChoose }) {
-  return [...steps, null].map((step) => (
+export default function RadiusPills({ radiusKm, onChoose }) {
+  return [...RADIUS_STEPS_KM, null].map((step) => (
     <Pill
       key={step}
       label={step ? `${step} km` : 'Anywhere'}
@@ -14,7 +14,6 @@ export default function RadiusPills({ steps = RADIUS_STEPS_KM, radiusKm, onChoos
 }
 
 RadiusPills.propTypes = {
-  steps: PropTypes.arrayOf(PropTypes.number),
   radiusKm: PropTypes.number,
   onChoose: PropTypes.func.isRequired,
 };

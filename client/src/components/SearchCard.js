@@ -5,7 +5,7 @@ import Icon from './Icon';
 import IconButton from './IconButton';
 import usePalette from '../theme/usePalette';
 
-export default function SearchCard({ label, value, onChange, children }) {
+export default function SearchCard({ label, value, onChange, onSubmit, children }) {
   const palette = usePalette();
   return (
     <View className="mt-2 overflow-hidden rounded-[10px] bg-card">
@@ -16,6 +16,7 @@ export default function SearchCard({ label, value, onChange, children }) {
           placeholder={label}
           placeholderTextColor={palette.muted}
           value={value}
+          onSubmitEditing={onSubmit}
           onChangeText={onChange}
           maxLength={DISCOVERY_LIMITS.queryLength}
           autoCorrect={false}
@@ -37,6 +38,7 @@ export default function SearchCard({ label, value, onChange, children }) {
 }
 
 SearchCard.propTypes = {
+  onSubmit: PropTypes.func,
   label: PropTypes.string.isRequired,
   value: PropTypes.string.isRequired,
   onChange: PropTypes.func.isRequired,

@@ -1,5 +1,5 @@
-import { DEFAULT_RADIUS_KM } from '@local-experiences/domain';
-import { useMemo, useState } from 'react';
+import { DEFAULT_RADIUS_KM, dayOf, isoDay, townNamed } from '@local-experiences/domain';
+import { useCallback, useMemo, useState } from 'react';
 import { ScrollView, Text, View } from 'react-native';
 import Button from '../components/Button';
 import CardList from '../components/CardList';
@@ -10,6 +10,8 @@ import FilterSheet from '../components/FilterSheet';
 import Header from '../components/Header';
 import OfflineBanner from '../components/OfflineBanner';
 import Pending from '../components/Pending';
+import Pill from '../components/Pill';
+import PillGroup from '../components/PillGroup';
 import SearchCard from '../components/SearchCard';
 import SectionTitle from '../components/SectionTitle';
 import useClock from '../hooks/useClock';
@@ -20,8 +22,10 @@ import { useSearchStore } from '../stores/searchStore';
 import { activeOptions, describeSuggestion } from '../utils/filters';
 
 export default function SearchScreen() {
-  const { name, lat, lng } = usePlaceStore((state) => state.location);
-  const { text, filters, setText, setFilters, startWith } = useSearchStore();
+  const { location, chooseTown } = usePlaceStore();
+  const { name, lat, lng } = location;
+  const { text, filters, setText, setFilters, startWith, recentSearches, remember } =
+    useSearchStore();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const [similarShownFor, setSimilarShownFor] = useState(null);
   const q = text.trim();
@@ -33,7 +37,19 @@ export default function SearchScreen() {
   const clock = useClock();
   const search = useSearch(query, clock.now, !isIdle || isSheetOpen);
   const tiles = useTiles({ lat, lng, radiusKm: DEFAULT_RADIUS_KM });
-  const handleOpen = useOpenDetail();
+  const openDetail = useOpenDetail();
+  const handleOpen = useCallback(
+    (card) => {
+      remember();
+      openDetail(card);
+    },
+    [remember, openDetail],
+  );
+  const town = townNamed(q);
+  const handleGoToTown = () => {
+    chooseTown(town);
+    setText('');
+  };
 
   const { total, similar = [], suggestion } = search.firstPage ?? {};
   const isSimilarShown = similar.length > 0 && (total === 0 || similarShownFor === q);
@@ -79,20 +95,34 @@ export default function SearchScreen() {
         <Text role="heading" className="font-heavy text-[26px] text-white">
           Search
         </Text>
-        <SearchCard label="Search by name" value={text} onChange={setText} />
+        <SearchCard label="Search by name" value={text} onChange={setText} onSubmit={remember} />
       </Header>
       {search.isOffline && <OfflineBanner />}
       <FilterChips filters={filters} onChange={setFilters} onOpenSheet={() => setSheetOpen(true)} />
+      {town && town.name !== name && (
+        <Button
+          className="mx-4 mt-2"
+          variant="outlined"
+          icon="location"
+          label={`Go to ${town.name}, ${town.province}`}
+          onPress={handleGoToTown}
+        />
+      )}
       {isIdle ? (
-        tiles && (
-          <ScrollView>
-            <SectionTitle title={`Browse around ${name.replace(/^Near /, '')}`} />
-            <CategoryTiles
-              tiles={tiles}
-              onChoose={(chosen) => startWith({ ...chosen, radiusKm: DEFAULT_RADIUS_KM })}
-            />
-          </ScrollView>
-        )
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {recentSearches.length > 0 && (
+            <PillGroup title="Recent searches">
+              {recentSearches.map((recent) => (
+                <Pill key={recent} label={recent} onPress={() => setText(recent)} />
+              ))}
+            </PillGroup>
+          )}
+          <SectionTitle title={`Browse around ${name.replace(/^Near /, '')}`} />
+          <CategoryTiles
+            tiles={tiles ?? []}
+            onChoose={(chosen) => startWith({ ...chosen, radiusKm: DEFAULT_RADIUS_KM })}
+          />
+        </ScrollView>
       ) : (
         <CardList
           key={search.items[0]?.id}
@@ -105,6 +135,7 @@ export default function SearchScreen() {
         />
       )}
       <FilterSheet
+        today={isoDay(dayOf(clock.now))}
         isOpen={isSheetOpen}
         filters={filters}
         results={search.firstPage}

@@ -1,10 +1,23 @@
-import { create } from 'zustand';
+import { persistedStore } from './persistedStore';
 
-/** `filters` has the API's fields. */
-export const useSearchStore = create((set) => ({
-  text: '',
-  filters: {},
-  setText: (text) => set({ text }),
-  setFilters: (filters) => set({ filters }),
-  startWith: (filters) => set({ text: '', filters }),
-}));
+const MOST_RECENT_SEARCHES = 5;
+
+/** `filters` has the API's fields. Only the recent searches outlive a restart. */
+export const useSearchStore = persistedStore(
+  'search',
+  (set) => ({
+    text: '',
+    filters: {},
+    recentSearches: [],
+    setText: (text) => set({ text }),
+    setFilters: (filters) => set({ filters }),
+    startWith: (filters) => set({ text: '', filters }),
+    remember: () =>
+      set(({ text, recentSearches }) => ({
+        recentSearches: [...new Set([text.trim(), ...recentSearches])]
+          .filter(Boolean)
+          .slice(0, MOST_RECENT_SEARCHES),
+      })),
+  }),
+  { partialize: ({ recentSearches }) => ({ recentSearches }) },
+);

@@ -6,12 +6,14 @@ import { kindOf, tagBitsOf } from './facets.js';
 /** Each column's array type, and how many values it has for a slot. */
 const COLUMNS = {
   allSlots: [Uint32Array, 1],
+  scratch: [Uint32Array, 1],
   points: [Float64Array, 2],
   vectors: [Float64Array, 3],
   kinds: [Uint8Array, 1],
   tagBits: [Int32Array, 2],
   thumbs: [Int32Array, 1],
   timetableIds: [Int32Array, 1],
+  hasDates: [Uint8Array, 1],
   listedUntil: [Float64Array, 1],
 };
 
@@ -78,6 +80,7 @@ export class ListingTable {
   setTimetable(slot, timetableId) {
     if (this.timetableIds[slot] !== NO_TIMETABLE) this.timetables.release(this.timetableIds[slot]);
     this.timetableIds[slot] = timetableId;
+    this.hasDates[slot] = this.timetableAt(slot)?.hasDates ? 1 : 0;
     this.listedUntil[slot] = this.timetableAt(slot)?.listedUntil ?? -Infinity;
   }
 

@@ -64,9 +64,23 @@ export class Selection {
     return new Selection(this.table, this.query, this.now, { ...this.resolved, textSlots });
   }
 
-  /** Every slot that may match, each once. Valid until the table is next asked for slots. */
+  /** Every slot that has the text and tags and may be in reach. Valid until slots are next asked for. */
   candidates() {
-    return this.textSlots ?? this.table.slotsInCircle(this.circle);
+    return this.withTags(this.textSlots ?? this.table.slotsInCircle(this.circle));
+  }
+
+  withTags(slots) {
+    const { table, lowTags, highTags } = this;
+    if (lowTags === 0 && highTags === 0) return slots;
+
+    const { tagBits, scratch } = table;
+    let count = 0;
+    for (let i = 0; i < slots.length; i++) {
+      const slot = slots[i];
+      if (((lowTags & ~tagBits[slot * 2]) | (highTags & ~tagBits[slot * 2 + 1])) === 0)
+        scratch[count++] = slot;
+    }
+    return scratch.subarray(0, count);
   }
 
   windowRank(slot) {
@@ -77,12 +91,10 @@ export class Selection {
     return this.kinds[this.table.kinds[slot]];
   }
 
-  /** Tags, hides and time: everything but the text, the distance and the kind. */
+  /** Hides and time. */
   acceptsDetails(slot) {
-    const { table, now, lowTags, highTags } = this;
+    const { table, now } = this;
     return (
-      (table.tagBits[slot * 2] & lowTags) === lowTags &&
-      (table.tagBits[slot * 2 + 1] & highTags) === highTags &&
       table.listedUntil[slot] > now &&
       (this.hidden === null || !this.hidden.has(slot)) &&
       (this.windowVerdicts === null || this.windowRank(slot) !== NO_MATCH) &&

@@ -10,13 +10,13 @@ const NEARBY = { radiusKm: 5, limit: 10 };
 const soonestFirst = (a, b) => a.start - b.start || nearestFirst(a, b);
 
 function weekendRail(selection) {
-  const { circle } = selection;
+  const { table, circle } = selection;
   const slots = selection.candidates();
   const dated = [];
   let latestStart = Infinity;
   for (let i = 0; i < slots.length; i++) {
     const slot = slots[i];
-    if (!selection.accepts(slot)) continue;
+    if (!table.hasDates[slot] || !selection.accepts(slot)) continue;
     const start = selection.windowRank(slot);
     if (start === MATCHES_BY_HOURS || start > latestStart) continue;
     keepBest(dated, Object.assign(hitFor(circle, slot), { start }), RAIL_SIZE, soonestFirst);

@@ -27,7 +27,7 @@ function shortlistOf(selection, slots, circle, { limit, after, passes }) {
  */
 export function nearest(selection, options) {
   const { table, circle, textSlots } = selection;
-  if (textSlots) return shortlistOf(selection, textSlots, circle, options).hits;
+  if (textSlots) return shortlistOf(selection, selection.candidates(), circle, options).hits;
 
   // Look in a widening circle, so that a full list in a city never touches the rest of the country.
   for (let ringM = FIRST_RING_M; ;) {
@@ -35,7 +35,7 @@ export function nearest(selection, options) {
     const part = reachM < circle.reachM ? new Circle(table, circle.origin, reachM) : circle;
     const slots = table.slotsInCircle(part);
     const scanned = slots.length === table.size ? circle : part;
-    const { hits, isFull } = shortlistOf(selection, slots, scanned, options);
+    const { hits, isFull } = shortlistOf(selection, selection.withTags(slots), scanned, options);
     if (isFull || scanned === circle) return hits;
     ringM *= hits.length === 0 ? 4 : 2;
   }

@@ -15,19 +15,20 @@ const toPlace = ([name, province, lat, lng, aliases = []]) => ({
 
 /** Largest first. */
 const TOWNS = PLACES.towns.map(toPlace);
-export const TRIP_REGIONS = PLACES.regions.map(toPlace);
-export const BIG_CITIES = [
-  'Johannesburg',
-  'Cape Town',
-  'Durban',
-  'Pretoria',
-  'Gqeberha',
-  'Bloemfontein',
-].map((name) => TOWNS.find((town) => town.name === name));
+const REGIONS = PLACES.regions.map(toPlace);
+
+const named = (names) =>
+  names.split(', ').map((name) => [...TOWNS, ...REGIONS].find((place) => place.name === name));
+export const TRIP_REGIONS = named(
+  'Garden Route, Cape Winelands, Drakensberg, Panorama Route, Kruger National Park, Wild Coast, West Coast',
+);
+export const BIG_CITIES = named(
+  'Johannesburg, Cape Town, Durban, Pretoria, Gqeberha, Bloemfontein',
+);
 
 let spellings;
 function allSpellings() {
-  spellings ??= [...TOWNS, ...TRIP_REGIONS].flatMap((place) =>
+  spellings ??= [...TOWNS, ...REGIONS].flatMap((place) =>
     [place.name, ...place.aliases].map((name) => {
       const words = toWords(name);
       return {
@@ -71,6 +72,12 @@ export const closestTown = (point) =>
   TOWNS.map((town) => ({ town, distanceM: metresBetween(point, town) })).reduce((best, other) =>
     other.distanceM < best.distanceM ? other : best,
   );
+
+/** The place that has exactly this name or alias, if any. */
+export function townNamed(text) {
+  const typed = toWords(text).join('');
+  return typed ? allSpellings().find(({ joined }) => joined === typed)?.place : undefined;
+}
 
 export function nameOfFix(point) {
   const { town, distanceM } = closestTown(point);

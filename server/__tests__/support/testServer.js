@@ -34,6 +34,7 @@ export async function startTestServer(now) {
     url: `http://127.0.0.1:${server.address().port}`,
     dataDir,
     stores,
+    catalogue,
     catchUp,
     async importText(text, name = 'places.csv') {
       await writeFile(join(dataDir, name), text);

@@ -6,6 +6,10 @@ const LNG_SCALE = Math.cos(toRadians(36));
 const METRES_PER_DEGREE = toRadians(EARTH_RADIUS_M);
 const MOST_UNINDEXED = 500;
 
+// Past this share of the catalogue, reading the columns in order beats walking the tree.
+const MOST_SHARE_FOR_TREE = 1 / 8;
+const SAMPLED_SLOTS = 48;
+
 /** A ListingTable that narrows circles with a k-d tree. Slots placed since it was built are always candidates. */
 export class SpatialTable extends ListingTable {
   tree = null;
@@ -32,9 +36,20 @@ export class SpatialTable extends ListingTable {
     this.found = new Uint32Array(this.size + MOST_UNINDEXED);
   }
 
-  slotsInCircle({ origin, reachM }) {
+  holdsLargeShare(circle) {
+    let inside = 0;
+    for (let sample = 0; sample < SAMPLED_SLOTS; sample++) {
+      if (circle.gapTo(Math.floor((sample * this.size) / SAMPLED_SLOTS)) <= circle.surelyInside)
+        inside++;
+    }
+    return inside > SAMPLED_SLOTS * MOST_SHARE_FOR_TREE;
+  }
+
+  slotsInCircle(circle) {
+    const { origin, reachM } = circle;
     const { tree, found, unindexed } = this;
-    if (reachM === Infinity || unindexed.size > MOST_UNINDEXED) return this.everySlot();
+    if (reachM === Infinity || unindexed.size > MOST_UNINDEXED || this.holdsLargeShare(circle))
+      return this.everySlot();
     const degrees = (reachM + 1) / METRES_PER_DEGREE;
     let count =
       tree.numItems && tree.withinInto(origin.lng * LNG_SCALE, origin.lat, degrees, found);

@@ -1,4 +1,4 @@
-import { openDatabase } from '../data/database.js';
+import { withDatabase } from '../data/database.js';
 import { createDiskMediaStore } from '../data/mediaStore.js';
 import { UserError } from '../errors.js';
 import { readCells, readPairs } from '../importer/columns.js';
@@ -13,12 +13,13 @@ export default async function importFiles(config, paths, { publish, set, map }) 
   const unused = new Set(files.flatMap((file) => file.unusedHeadings));
   if (unused.size > 0) console.log(`Unused columns: ${[...unused].join(', ')}`);
 
-  const db = await openDatabase(config);
-  const { added, updated, unchanged, refused, warnings } = await importRows(
-    { db, mediaStore: createDiskMediaStore(config.dataDir) },
-    files.flatMap((file) => file.rows),
-    { publish, defaults: defaults.values },
-  ).finally(() => db.destroy());
+  const { added, updated, unchanged, refused, warnings } = await withDatabase(config, (db) =>
+    importRows(
+      { db, mediaStore: createDiskMediaStore(config.dataDir) },
+      files.flatMap((file) => file.rows),
+      { publish, defaults: defaults.values },
+    ),
+  );
 
   for (const warning of warnings) console.error(`Left out a value in ${warning}`);
   for (const refusal of refused) console.error(`Refused ${refusal}`);

@@ -1,18 +1,21 @@
 import { once } from 'node:events';
 import { createApp } from '../app.js';
 import { followCatalogue } from '../catalogue/follow.js';
-import { openDatabase } from '../data/database.js';
-import { hasExperiences } from '../data/experiences.js';
+import { withDatabase } from '../data/database.js';
+import { countPublishedSamples, hasExperiences } from '../data/experiences.js';
 import { createDiskMediaStore } from '../data/mediaStore.js';
 import { importSamples } from '../importer/samples.js';
 
-export default async function serve(config, { samples, samplesIfNew }) {
-  const db = await openDatabase(config);
+async function serveFrom(db, config, { samples, samplesIfNew }) {
   const mediaStore = createDiskMediaStore(config.dataDir);
   if (samples || (samplesIfNew && !config.databaseUrl && !(await hasExperiences(db)))) {
     console.log('Loading the sample listings…');
     await importSamples({ db, mediaStore });
   }
+
+  const sampleCount = await countPublishedSamples(db);
+  if (sampleCount > 0)
+    console.log(`${sampleCount} sample listings are published. "samples remove" archives them.`);
 
   const { catalogue, stop } = await followCatalogue(db);
   try {
@@ -24,6 +27,9 @@ export default async function serve(config, { samples, samplesIfNew }) {
     await once(server, 'close');
   } finally {
     await stop();
-    await db.destroy();
   }
+}
+
+export default function serve(config, options) {
+  return withDatabase(config, (db) => serveFrom(db, config, options));
 }

@@ -24,3 +24,9 @@ export async function openDatabase({ databaseUrl, dataDir }) {
   await db.destroy();
   throw error;
 }
+
+/** Opens the database for one piece of work. */
+export async function withDatabase(config, work) {
+  const db = await openDatabase(config);
+  return work(db).finally(() => db.destroy());
+}

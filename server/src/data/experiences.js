@@ -36,6 +36,28 @@ export const readExperiencesTitled = async (db, title) =>
 export const hasExperiences = async (db) =>
   Boolean(await db.selectFrom('experiences').select('id').limit(1).executeTakeFirst());
 
+const COUNT = sql`count(*)::integer`.as('count');
+const published = (db) => db.selectFrom('experiences').where('status', '=', 'published');
+
+export const countPublishedSamples = async (db) =>
+  (await published(db).where('isSample', '=', true).select(COUNT).executeTakeFirst()).count;
+
+/** `[{province, category, count}]` of what is published. */
+export const countByProvinceAndCategory = (db) =>
+  published(db).select(['province', 'category', COUNT]).groupBy(['province', 'category']).execute();
+
+/** Returns how many it archived. */
+export async function archiveSamples(db) {
+  const rows = await db
+    .updateTable('experiences')
+    .set({ status: 'archived', updatedAt: sql`now()` })
+    .where('isSample', '=', true)
+    .where('status', '!=', 'archived')
+    .returning('id')
+    .execute();
+  return rows.length;
+}
+
 /** Adds or replaces an experience, with its occurrences and photos. */
 export function saveExperience(db, experience) {
   const { id, occurrences, photos } = experience;

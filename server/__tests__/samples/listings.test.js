@@ -1,0 +1,46 @@
+import { DAY_MS, sastInstant, townNamed } from '@local-experiences/domain';
+import {
+  archiveSamples,
+  countByProvinceAndCategory,
+  countPublishedSamples,
+} from '../../src/data/experiences.js';
+import { importSamples } from '../../src/importer/samples.js';
+import { startTestServer } from '../support/testServer.js';
+
+const CITIES =
+  'Johannesburg,Cape Town,Durban,Gqeberha,Bloemfontein,Polokwane,Mbombela,Rustenburg,Kimberley'.split(
+    ',',
+  );
+let server, report;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  report = await importSamples(server.stores);
+  await server.catchUp();
+}, 120_000);
+afterAll(() => server.close());
+
+test('every sample loads cleanly, with three of each category in each province', async () => {
+  expect(report).toMatchObject({ updated: 0, refused: [], warnings: [] });
+  const cells = await countByProvinceAndCategory(server.stores.db);
+  expect(cells.filter(({ count }) => count >= 3)).toHaveLength(9 * 7);
+});
+
+test.each(CITIES)('%s has all three rails on every morning of a year', (city) => {
+  const { lat, lng } = townNamed(city);
+  const mornings = Array.from(
+    { length: 366 },
+    (_, day) => sastInstant('2029-01-01', '08:00') + day * DAY_MS,
+  );
+  const hasEmptyRail = (now) =>
+    Object.values(JSON.parse(server.catalogue.feed({ lat, lng }, now)).rails).some(
+      (rail) => rail.length === 0,
+    );
+  expect(mornings.filter(hasEmptyRail)).toEqual([]);
+});
+
+test('removed samples stay removed when loaded again', async () => {
+  expect(await archiveSamples(server.stores.db)).toBe(report.added);
+  expect(await importSamples(server.stores)).toMatchObject({ unchanged: report.added });
+  expect(await countPublishedSamples(server.stores.db)).toBe(0);
+}, 120_000);
