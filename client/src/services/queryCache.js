@@ -23,6 +23,8 @@ export const queryClient = new QueryClient({
     queries: {
       gcTime: WEEK_MS,
       staleTime: 60_000,
+      // With patchy signal the phone never reports a reconnection, so a failed call is tried again.
+      refetchInterval: ({ state }) => Boolean(state.error && !state.error.status) && 15_000,
       networkMode: 'offlineFirst',
       retry: (failures, error) => !error.status && failures < 1,
     },

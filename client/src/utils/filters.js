@@ -15,7 +15,7 @@ const FILTER_NAMES = {
   from: 'the dates',
   category: 'the category',
   budget: 'the budget',
-  tag: 'the tags',
+  tag: 'one tag',
   date: 'the date',
   openNow: '"Open now"',
   hiddenGem: '"Hidden gems"',

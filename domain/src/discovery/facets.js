@@ -48,7 +48,8 @@ const noBudgets = zeroes(BUDGETS);
 export class FacetTally {
   constructor() {
     this.byKind = new Array(KINDS.length).fill(0);
-    this.byTag = new Array(TAGS.length).fill(0);
+    // How often each byte of the tag bits has each value. Unlike a loop over bits, it needs no branch.
+    this.byTagByte = new Int32Array(8 * 256);
   }
 
   /** For an item that passes every filter, leaving its kind aside. */
@@ -58,8 +59,19 @@ export class FacetTally {
 
   /** For an item that passes every filter. */
   addTags(low, high) {
-    for (let bits = low; bits !== 0; bits &= bits - 1) this.byTag[31 - Math.clz32(bits & -bits)]++;
-    for (let bits = high; bits !== 0; bits &= bits - 1) this.byTag[63 - Math.clz32(bits & -bits)]++;
+    const { byTagByte } = this;
+    for (let byte = 0; byte < 4; byte++) {
+      byTagByte[(byte << 8) | ((low >>> (byte * 8)) & 255)]++;
+      byTagByte[((byte + 4) << 8) | ((high >>> (byte * 8)) & 255)]++;
+    }
+  }
+
+  countOfTag(index) {
+    const bit = 1 << (index & 7);
+    let count = 0;
+    for (let value = bit; value < 256; value = (value + 1) | bit)
+      count += this.byTagByte[((index >> 3) << 8) | value];
+    return count;
   }
 
   /** `{total, counts}`. A tag that no match has is left out. */
@@ -79,7 +91,8 @@ export class FacetTally {
       }
     });
     TAGS.forEach((tag, index) => {
-      if (this.byTag[index] > 0) counts.tag[tag] = this.byTag[index];
+      const count = total && this.countOfTag(index);
+      if (count > 0) counts.tag[tag] = count;
     });
     return { total, counts };
   }

@@ -1,6 +1,9 @@
 import { nearest } from './nearest.js';
 import { widerRadiusKm } from './radius.js';
 
+// Each costs a pass over the catalogue, and the latest tags are the likeliest cause.
+const TAGS_TRIED = 3;
+
 function widerRadius(selection) {
   const [closest] = nearest(selection.with({ radiusKm: null }), { limit: 1 });
   return closest && { radiusKm: widerRadiusKm(closest.distanceM) };
@@ -23,7 +26,9 @@ export function suggestChange(selection, tally) {
     query.date && { date: null },
     query.from && { from: null, to: null },
     query.openNow && { openNow: null },
-    tag?.length > 0 && { tag: null },
+    ...(tag ?? [])
+      .slice(-TAGS_TRIED)
+      .map((last) => ({ tag: tag.filter((other) => other !== last) })),
   ]
     .filter(Boolean)
     .map((change) => ({ change, total: selection.with(change).count() }));

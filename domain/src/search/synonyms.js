@@ -1,4 +1,4 @@
-/** Words and phrases that South Africans use for one thing. Write them as `toWords` gives them. */
+/** Model-written groups of words and phrases that South Africans use for one thing. Write them as `toWords` gives them. */
 const SYNONYM_GROUPS = [
   'braai, shisa nyama, shisanyama, chisa nyama, chisanyama, tshisa nyama, barbecue, bbq, grill',
   'padstal, farm stall, farmstall, plaasstal',

@@ -14,7 +14,7 @@ export const WEEK_OF_MONTH_NAMES = {
   '-1': 'Last',
 };
 
-const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+export const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const DAYS_WITHOUT_YEAR = 300;
 
 const shortWeekday = (day) => WEEKDAY_NAMES[weekdayOf(day)].slice(0, 3);
