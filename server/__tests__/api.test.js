@@ -40,6 +40,15 @@ test.each([
   expect([status, Object.keys(body.error.fields)]).toEqual([422, [field]]);
 });
 
+test.each([
+  [`q=${'a'.repeat(101)}`, 'q'],
+  ['from=2027-03-02&to=2027-03-01', 'to'],
+  ['from=2027-01-01&to=2028-06-01', 'to'],
+])('a search past a limit gets a 422 (%#)', async (query, field) => {
+  const { status, body } = await get(`/experiences?lat=-33&lng=18&${query}`);
+  expect([status, Object.keys(body.error.fields)]).toEqual([422, [field]]);
+});
+
 test('a malformed body or path shows no internals', async () => {
   const posted = await request(server.url).post('/api/v1/feed').type('json').send('{"lat":');
   for (const { body } of [posted, await get('/experiences/%E0%A4')])
@@ -86,6 +95,18 @@ describe('import', () => {
   ])('refuses a place at %s', async (point, cause) => {
     const { refused } = await server.importText(`${HEADINGS}\nLost,food,R,${point}`);
     expect(refused).toEqual([expect.stringMatching(`line 2 .Lost.*${cause}`)]);
+  });
+
+  test.each([
+    ['24/09/2027', '2027-09-23T22', '2027-09-24T22'],
+    ['24 Sep 2027 18:00 to 02:00', '2027-09-24T16', '2027-09-25T00'],
+    ['2027-06-24/2027-07-04', '2027-06-23T22', '2027-07-04T22'],
+  ])('reads the date %s, below a title line', async (dates, start, end) => {
+    await server.importText(
+      `Our "best" events\n\n${HEADINGS},dates\nSpring Gig,event,R,-27,27,${dates}`,
+    );
+    const [{ occurrences }] = await named('spring+gig');
+    expect(occurrences).toEqual([{ startsAt: `${start}:00:00.000Z`, endsAt: `${end}:00:00.000Z` }]);
   });
 
   test('reads GeoJSON', async () => {

@@ -22,6 +22,7 @@ program
 program
   .command('import <files...>')
   .description('load places from CSV or GeoJSON, as drafts')
+  .option('--dry-run', 'check the files and save nothing')
   .option('--publish', 'publish them')
   .option('--set <FIELD=VALUE>', 'fill a field that a row leaves empty', collect)
   .option('--map <FIELD=COLUMN>', 'read a field from this column', collect)

@@ -4,7 +4,9 @@ import { UserError } from '../errors.js';
 import { readCells, readPairs } from '../importer/columns.js';
 import { importRows, readRows } from '../importer/importRows.js';
 
-export default async function importFiles(config, paths, { publish, set, map }) {
+const NOWHERE = { put: async () => {} };
+
+export default async function importFiles(config, paths, { publish, dryRun, set, map }) {
   const defaults = readCells(readPairs(set));
   const [problem] = [...defaults.refusals, ...defaults.warnings];
   if (problem) throw new UserError(`--set ${problem}`);
@@ -15,9 +17,9 @@ export default async function importFiles(config, paths, { publish, set, map }) 
 
   const { added, updated, unchanged, refused, warnings } = await withDatabase(config, (db) =>
     importRows(
-      { db, mediaStore: createDiskMediaStore(config.dataDir) },
+      { db, mediaStore: dryRun ? NOWHERE : createDiskMediaStore(config.dataDir) },
       files.flatMap((file) => file.rows),
-      { publish, defaults: defaults.values },
+      { publish, dryRun, defaults: defaults.values },
     ),
   );
 
@@ -26,5 +28,6 @@ export default async function importFiles(config, paths, { publish, set, map }) 
   console.log(
     `${added} added, ${updated} updated, ${unchanged} unchanged, ${refused.length} refused`,
   );
+  if (dryRun) console.log('This was a dry run: nothing was saved');
   process.exitCode = refused.length > 0 ? 1 : 0;
 }

@@ -37,7 +37,8 @@ function toDecimal(text) {
 }
 
 function toCents(text) {
-  const plain = text.replace(/^R|\s/gi, '');
+  // With both marks, as in 1,250.50, the first can only group thousands.
+  const plain = text.replace(/^R|\s/gi, '').replace(/[.,](?=\d{3}[.,]\d\d$)/, '');
   if (/[.,]\d{3}/.test(plain)) throw new Error(`"${text}" is ambiguous; write it like 1250,50`);
   return Math.round(toDecimal(plain) * 100);
 }
@@ -48,7 +49,7 @@ const toFlag = (text) => ['yes', 'true', '1'].includes(flagWord(text));
 /** Each column's field, reader and other headings. A row is refused when a vital one is unreadable. */
 const COLUMNS = {
   id: { read: (text) => uuid.safeParse(text).data },
-  title: { also: ['name'], isVital: true },
+  title: { read: (text) => text.replace(/\s+/g, ' '), also: ['name'], isVital: true },
   description: {},
   category: { read: choice(CATEGORY_LABELS), isVital: true },
   budget: { read: choice(BUDGETS), isVital: true },
@@ -72,7 +73,7 @@ const COLUMNS = {
   sample: { field: 'isSample', read: toFlag },
 };
 
-const columnFor = (heading) =>
+export const columnFor = (heading) =>
   Object.keys(COLUMNS).find((name) =>
     [keyOf(name), ...(COLUMNS[name].also ?? [])].includes(keyOf(heading)),
   );

@@ -12,19 +12,20 @@ import { draftSchema, fieldErrors, publishingProblems } from '@local-experiences
 import { readExperiences, readExperiencesTitled, saveExperience } from '../data/experiences.js';
 import { UserError } from '../errors.js';
 import { storePhoto } from '../services/photos.js';
-import { matchHeadings, readCells } from './columns.js';
+import { columnFor, matchHeadings, readCells } from './columns.js';
 import { readRecords } from './readRecords.js';
 
 const SAME_PLACE_M = 100;
 
 /** A file as `{rows, unusedHeadings}`; each row is `{label, values, refusals, warnings}`. */
 export async function readRows(path, mapped = {}) {
-  const records = await readRecords(path);
+  const isHeading = (text) => columnFor(text) || Object.values(mapped).includes(text);
+  const records = await readRecords(path, isHeading);
   const headings = [...new Set(records.flatMap(({ cells }) => Object.keys(cells)))];
   const matched = matchHeadings(headings, mapped);
   if (!matched.title && !matched.id)
     throw new UserError(
-      `${path} has no rows under a title heading. Put the headings first, or use --map title=COLUMN.`,
+      `${path} has no rows under a "title" heading. To use another column, add --map title=COLUMN.`,
     );
   const rows = records.map(({ where, cells, hasExtraCells }) => {
     const row = readCells(
@@ -134,7 +135,7 @@ export async function importRows({ db, mediaStore }, rows, options) {
           ? 'unchanged'
           : 'updated'
         : 'added';
-      if (outcome !== 'unchanged') await saveExperience(db, experience);
+      if (outcome !== 'unchanged' && !options.dryRun) await saveExperience(db, experience);
       report[outcome]++;
     } catch (error) {
       if (!(error instanceof UserError)) throw error;

@@ -3,6 +3,7 @@ import { parse } from 'csv-parse/sync';
 import { UserError } from '../errors.js';
 
 const MOST_BYTES = 100_000_000;
+const LINES_ABOVE_HEADINGS = 20;
 
 function fromGeoJson(text) {
   const { features } = JSON.parse(text);
@@ -17,14 +18,22 @@ function fromGeoJson(text) {
   });
 }
 
-function fromCsv(text) {
-  const [header] = text.trimStart().split(/[\r\n]/, 1);
+function fromCsv(text, isHeading) {
+  // Spreadsheets often have a title above the headings.
+  const lines = text.split(/\r\n|\r|\n/, LINES_ABOVE_HEADINGS);
+  const headingsIn = (line) => line.split(/[,;\t]/).filter(isHeading).length;
+  const headerIndex = Math.max(
+    0,
+    lines.findIndex((line) => headingsIn(line) >= 2),
+  );
+  const header = lines[headerIndex];
   const [delimiter] = [',', ';', '\t'].sort(
     (a, b) => header.split(b).length - header.split(a).length,
   );
   const rows = parse(text, {
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
+    from_line: headerIndex + 1,
     info: true,
     relax_quotes: true,
     relax_column_count: true,
@@ -40,11 +49,11 @@ function fromCsv(text) {
 }
 
 /** A CSV or GeoJSON file as `[{where, cells}]`. */
-export async function readRecords(path) {
+export async function readRecords(path, isHeading) {
   try {
     if ((await stat(path)).size > MOST_BYTES) throw new Error('it is over 100 MB');
     const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(path));
-    return /\.(geo)?json$/i.test(path) ? fromGeoJson(text) : fromCsv(text);
+    return /\.(geo)?json$/i.test(path) ? fromGeoJson(text) : fromCsv(text, isHeading);
   } catch (error) {
     throw new UserError(`${path} cannot be read as UTF-8 CSV or GeoJSON: ${error.message}`);
   }

@@ -1,6 +1,7 @@
 /** Parsers for the hours, dates and repeats columns. Each throws on text that it cannot read. */
 import {
   DAY_MS,
+  MONTH_NAMES,
   WEEKDAY_NAMES,
   WEEK_OF_MONTH_NAMES,
   sastInstant,
@@ -12,6 +13,7 @@ const CLOCK = '(\\d{1,2})[:h](\\d\\d)';
 const TIMES = new RegExp(`^${CLOCK} ?- ?${CLOCK}$`);
 const MOMENT = /^(\d{4}-\d\d-\d\d)(?:[ t]((?:[01]\d|2[0-3]):[0-5]\d))?$/;
 const REPEAT = /^(\w+) (\w+) (\S+)(?: from (\S+))?(?: until (\S+))?(?: except (.+))?$/;
+const MONTHS = MONTH_NAMES.map((name) => name.toLowerCase());
 const WEEKS = new Map([
   ['every', null],
   ...Object.entries(WEEK_OF_MONTH_NAMES).map(([week, name]) => [name.toLowerCase(), Number(week)]),
@@ -64,11 +66,28 @@ function toInstant(text, bareDayOffset) {
   return sastInstant(day, clock) + (clock ? 0 : bareDayOffset);
 }
 
+const isoDate = (year, month, day) =>
+  `${year}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
+
+/** South Africans write the day first, or the year first with slashes. */
+const withIsoDays = (text) =>
+  text
+    .replace(/\b(\d{4})\/(\d\d)\/(\d\d)\b/g, '$1-$2-$3')
+    .replace(/(?<![\d:-])(\d\d?)[/.](\d\d?)[/.](\d{4})\b/g, (_, day, month, year) =>
+      isoDate(year, month, day),
+    )
+    .replace(/\b(\d\d?) ([a-z]{3})[a-z]* (\d{4})\b/g, (_, day, month, year) =>
+      isoDate(year, MONTHS.indexOf(month) + 1, day),
+    );
+
 export const parseDates = (text) =>
   partsOf(text, ';').map((range) => {
-    const [from, to = from, extra] = partsOf(range, '/');
+    const [from = '', to = from, extra] = partsOf(withIsoDays(range), /\/| to /);
     if (extra) unreadable(range, '2027-06-24/2027-07-04');
-    return toOccurrence({ start: toInstant(from, 0), end: toInstant(to, DAY_MS) });
+    const start = toInstant(from, 0);
+    if (!/^\d\d:\d\d$/.test(to)) return toOccurrence({ start, end: toInstant(to, DAY_MS) });
+    const end = toInstant(`${from.slice(0, 10)} ${to}`, 0);
+    return toOccurrence({ start, end: end > start ? end : end + DAY_MS });
   });
 
 export const parseRepeats = (text) =>
