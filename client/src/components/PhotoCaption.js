@@ -9,7 +9,7 @@ export default function PhotoCaption({ title, note }) {
   return (
     <LinearGradient colors={SHADE} style={ALONG_BOTTOM}>
       <View className="flex-row items-end justify-between gap-2 px-3 pb-2.5 pt-8">
-        <Text numberOfLines={2} className="shrink font-heavy text-[19px] leading-6 text-white">
+        <Text numberOfLines={2} className="flex-1 font-heavy text-[19px] leading-6 text-white">
           {title}
         </Text>
         <Text className="font-medium text-[13px] leading-6 text-white">{note}</Text>
