@@ -19,4 +19,20 @@ export const EXPERIENCE_LIMITS = {
   repeats: 14,
   skippedDays: 100,
   photos: 8,
+  photoBytes: 20_000_000,
+};
+
+export const MEMBER_LIMITS = {
+  email: 254,
+  passwordMin: 8,
+  passwordMax: 200,
+  displayName: 40,
+  saves: 2000,
+  thumbs: 10_000,
+  hiddenItems: DISCOVERY_LIMITS.hiddenItems,
+  collections: 100,
+  collectionName: 40,
+  itemsInCollection: 500,
+  itemsInAllCollections: 10_000,
+  cardsInCall: 500,
 };

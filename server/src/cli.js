@@ -2,6 +2,7 @@
 import { program } from 'commander';
 import dotenv from 'dotenv';
 import showCoverage from './commands/coverage.js';
+import exportFile from './commands/export.js';
 import importFiles from './commands/import.js';
 import removeSamples from './commands/samples.js';
 import serve from './commands/serve.js';
@@ -21,12 +22,17 @@ program
   .action((options) => serve(readConfig(process.env), options));
 program
   .command('import <files...>')
-  .description('load places from CSV or GeoJSON, as drafts')
+  .description('load places from CSV, TSV, xlsx or GeoJSON, as drafts')
   .option('--dry-run', 'check the files and save nothing')
   .option('--publish', 'publish them')
+  .option('--overwrite', 'also update items that a curator has edited in the app')
   .option('--set <FIELD=VALUE>', 'fill a field that a row leaves empty', collect)
   .option('--map <FIELD=COLUMN>', 'read a field from this column', collect)
   .action((files, options) => importFiles(readConfig(process.env), files, options));
+program
+  .command('export <file.csv>')
+  .description('write every item as CSV, with its photos in a folder beside it')
+  .action((file) => exportFile(readConfig(process.env), file));
 program
   .command('coverage')
   .description('count published items by province and category')

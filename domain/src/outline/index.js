@@ -5,7 +5,19 @@ import { NEIGHBOURS } from './neighbours.generated.js';
 const BORDER_SLACK_DEGREES = 2 / 111.2;
 const BEARINGS = Array.from({ length: 16 }, (_, step) => toRadians(step * 22.5));
 
-const countryAt = (lng, lat) => NEIGHBOURS.find(({ ring }) => inside([lng, lat], [ring]))?.name;
+function boxAround(ring) {
+  const [lngs, lats] = [0, 1].map((axis) => ring.map((point) => point[axis]));
+  return {
+    west: Math.min(...lngs),
+    south: Math.min(...lats),
+    east: Math.max(...lngs),
+    north: Math.max(...lats),
+  };
+}
+const COUNTRIES = NEIGHBOURS.map((country) => ({ ...country, box: boxAround(country.ring) }));
+
+const countryAt = (lng, lat) =>
+  COUNTRIES.find(({ ring, box }) => isInBox({ lat, lng }, box) && inside([lng, lat], [ring]))?.name;
 
 /** The neighbouring country that a point lies more than 2 km inside, or null. */
 export function neighbourAt({ lat, lng }) {

@@ -8,13 +8,20 @@ export function fieldErrors(error) {
   return fields;
 }
 
+const UNSTORABLE = /[\0\p{Cs}]/u;
+
 /** Trimmed text that PostgreSQL can store. */
 export const plainText = (label, maxLength) =>
   z
     .string(`${label} must be text`)
     .trim()
     .max(maxLength, `${label} can have at most ${maxLength} characters`)
-    .refine((text) => !text.includes('\0'), `${label} contains a character that cannot be stored`);
+    .refine((text) => !UNSTORABLE.test(text), `${label} contains a character that cannot be stored`)
+    .overwrite((text) => text.replace(/\r\n?/g, '\n').normalize());
+
+/** The same, on one line with single spaces. */
+export const plainLine = (label, maxLength) =>
+  plainText(label, maxLength).overwrite((text) => text.replace(/\s+/g, ' '));
 
 export const oneOf = (label, values) =>
   z.enum(values, `${label} must be one of: ${values.join(', ')}`);

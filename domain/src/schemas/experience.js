@@ -1,10 +1,19 @@
 import * as z from 'zod';
 import { EXPERIENCE_LIMITS as LIMITS } from '../limits.js';
 import { neighbourAt } from '../outline/index.js';
-import { formatRand } from '../price.js';
+import { budgetForPrice, formatRand } from '../price.js';
 import { BUDGETS, CATEGORIES, PROVINCES, TAGS } from '../taxonomy.js';
 import { toTimetable } from '../time/timetable.js';
-import { YEAR_OUT_OF_RANGE, calendarDay, latitude, longitude, oneOf, plainText } from './common.js';
+import { closestTown } from '../towns/index.js';
+import {
+  YEAR_OUT_OF_RANGE,
+  calendarDay,
+  latitude,
+  longitude,
+  oneOf,
+  plainLine,
+  plainText,
+} from './common.js';
 
 /** A field that may be absent, null or blank, all of which give null. */
 const unsetOr = (schema) =>
@@ -20,6 +29,10 @@ const listOf = (label, schema, maxLength) =>
     .array(schema, `${label} must be a list`)
     .max(maxLength, `${label} can have at most ${maxLength} entries`)
     .default(() => []);
+
+/** One order for a list, so that an unchanged item compares equal. */
+const sortedBy = (keyOf) => (list) =>
+  [...list].sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : Number(keyOf(a) > keyOf(b))));
 
 const BAD_WEEKDAY = 'A weekday is a number from 0 (Sunday) to 6';
 const BAD_CLOCK = 'A time must be written HH:mm, from 00:00 to 23:59';
@@ -75,7 +88,7 @@ export const websiteSchema = plainText('The website', LIMITS.website)
 /** What a curator writes. A draft needs only a title, but what it has must be well formed. */
 export const draftSchema = z.object(
   {
-    title: plainText('The title', LIMITS.titleMax).min(
+    title: plainLine('The title', LIMITS.titleMax).min(
       LIMITS.titleMin,
       `The title needs at least ${LIMITS.titleMin} characters`,
     ),
@@ -86,19 +99,35 @@ export const draftSchema = z.object(
     priceMaxCents: unsetOr(price),
     lat: unsetOr(latitude),
     lng: unsetOr(longitude),
-    address: unsetOr(plainText('The address', LIMITS.address)),
-    town: unsetOr(plainText('The town', LIMITS.town)),
+    address: unsetOr(plainLine('The address', LIMITS.address)),
+    town: unsetOr(plainLine('The town', LIMITS.town)),
     province: unsetOr(oneOf('The province', PROVINCES)),
     phone: unsetOr(phoneSchema),
     website: unsetOr(websiteSchema),
     tags: listOf('Tags', oneOf('A tag', TAGS), TAGS.length).transform((tags) => [...new Set(tags)]),
     isHiddenGem: z.boolean('Hidden gem must be true or false').default(false),
-    hours: listOf('Hours', hoursRowSchema, LIMITS.hoursRows),
-    occurrences: listOf('Dates', occurrenceSchema, LIMITS.occurrences),
+    hours: listOf('Hours', hoursRowSchema, LIMITS.hoursRows).overwrite(
+      sortedBy(({ weekday, opens, closes }) => `${(weekday + 6) % 7}${opens}${closes}`),
+    ),
+    occurrences: listOf('Dates', occurrenceSchema, LIMITS.occurrences).overwrite(
+      sortedBy(({ startsAt, endsAt }) => startsAt + endsAt),
+    ),
     repeats: listOf('Repeats', repeatSchema, LIMITS.repeats),
   },
   'An experience must be an object',
 );
+
+/** A draft with its budget taken from the price, and its town and province from the pin, where unset. */
+export function withDefaults(draft) {
+  const needsPlace = draft.lat !== null && draft.lng !== null && !(draft.town && draft.province);
+  const closest = needsPlace ? closestTown(draft).town : null;
+  return {
+    ...draft,
+    budget: draft.budget ?? budgetForPrice(draft),
+    town: draft.town ?? closest?.name ?? null,
+    province: draft.province ?? closest?.province ?? null,
+  };
+}
 
 /** What keeps a well-formed draft from being published, as `{field: message}`. */
 export function publishingProblems(draft) {
@@ -125,9 +154,3 @@ export function publishingProblems(draft) {
   }
   return problems;
 }
-
-export const publishableSchema = draftSchema.superRefine((draft, context) => {
-  for (const [field, message] of Object.entries(publishingProblems(draft))) {
-    context.addIssue({ code: 'custom', path: [field], message });
-  }
-});

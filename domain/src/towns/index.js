@@ -1,6 +1,6 @@
-import { metresBetween } from '../distance.js';
 import { likelySpellings } from '../search/misspelling.js';
 import { toWords } from '../search/words.js';
+import { closestAmong } from './closest.js';
 import { PLACES } from './places.generated.js';
 
 const NAMING_REACH_M = 30_000;
@@ -14,7 +14,7 @@ const toPlace = ([name, province, lat, lng, aliases = []]) => ({
 });
 
 /** Largest first. */
-const TOWNS = PLACES.towns.map(toPlace);
+export const TOWNS = PLACES.towns.map(toPlace);
 const REGIONS = PLACES.regions.map(toPlace);
 
 const named = (names) =>
@@ -68,10 +68,7 @@ export function searchTowns(text, limit = 10) {
 }
 
 /** The closest town to a point, as `{town, distanceM}`. */
-export const closestTown = (point) =>
-  TOWNS.map((town) => ({ town, distanceM: metresBetween(point, town) })).reduce((best, other) =>
-    other.distanceM < best.distanceM ? other : best,
-  );
+export const closestTown = closestAmong(TOWNS);
 
 /** The place that has exactly this name or alias, if any. */
 export function townNamed(text) {

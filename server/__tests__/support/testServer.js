@@ -8,7 +8,8 @@ import { createApp } from '../../src/app.js';
 import { followCatalogue } from '../../src/catalogue/follow.js';
 import { openDatabase } from '../../src/data/database.js';
 import { createDiskMediaStore } from '../../src/data/mediaStore.js';
-import { importRows, readRows } from '../../src/importer/importRows.js';
+import { importRows } from '../../src/importer/importRows.js';
+import { readRows } from '../../src/importer/readRows.js';
 
 async function createDatabase(serverUrl) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
@@ -36,10 +37,11 @@ export async function startTestServer(now) {
     stores,
     catalogue,
     catchUp,
-    async importText(text, name = 'places.csv') {
+    async importText(text, name = 'places.csv', options = {}) {
       await writeFile(join(dataDir, name), text);
       const report = await importRows(stores, (await readRows(join(dataDir, name))).rows, {
         publish: true,
+        ...options,
       });
       await catchUp();
       return report;

@@ -1,33 +1,60 @@
+import progress from 'cli-progress';
 import { withDatabase } from '../data/database.js';
 import { createDiskMediaStore } from '../data/mediaStore.js';
 import { UserError } from '../errors.js';
 import { readCells, readPairs } from '../importer/columns.js';
-import { importRows, readRows } from '../importer/importRows.js';
+import { importRows } from '../importer/importRows.js';
+import { readRows } from '../importer/readRows.js';
 
-const NOWHERE = { put: async () => {} };
+const NOWHERE = { has: () => true };
 
-export default async function importFiles(config, paths, { publish, dryRun, set, map }) {
-  const defaults = readCells(readPairs(set));
+/** A file's text must not be able to steer the terminal. */
+const printable = (text) => text.replace(/\p{Cc}/gu, ' ');
+
+function printReport({ added, updated, unchanged, pooled, skipped, refused, warnings }) {
+  for (const warning of warnings) console.error(printable(`Left out a value in ${warning}`));
+  for (const label of skipped)
+    console.error(
+      printable(`Skipped ${label}: a curator edited it in the app; --overwrite replaces it`),
+    );
+  for (const refusal of refused) console.error(printable(`Refused ${refusal}`));
+  if (pooled > 0)
+    console.log(
+      `${pooled} rows name an earlier row's item, and add only its dates and empty fields`,
+    );
+  const skips = skipped.length > 0 ? `, ${skipped.length} skipped` : '';
+  console.log(
+    `${added} added, ${updated} updated, ${unchanged} unchanged${skips}, ${refused.length} refused`,
+  );
+}
+
+export default async function importFiles(config, paths, { set, map, ...choices }) {
+  const defaults = readCells(Object.entries(readPairs(set)));
   const [problem] = [...defaults.refusals, ...defaults.warnings];
   if (problem) throw new UserError(`--set ${problem}`);
+  if (['id', 'title', 'photoPaths'].some((field) => field in defaults.values))
+    throw new UserError('--set cannot give an id, a title or photos: each row needs its own');
 
-  const files = await Promise.all(paths.map((path) => readRows(path, readPairs(map))));
-  const unused = new Set(files.flatMap((file) => file.unusedHeadings));
-  if (unused.size > 0) console.log(`Unused columns: ${[...unused].join(', ')}`);
+  const files = [];
+  for (const path of paths) files.push(await readRows(path, readPairs(map)));
+  const unused = new Set(files.flatMap((file) => file.unused));
+  if (unused.size > 0) console.log(printable(`Unused columns: ${[...unused].join(', ')}`));
 
-  const { added, updated, unchanged, refused, warnings } = await withDatabase(config, (db) =>
+  const bar = new progress.SingleBar({
+    format: 'Importing {bar} {percentage}%',
+    clearOnComplete: true,
+    linewrap: true,
+  });
+  bar.start(1, 0);
+  const report = await withDatabase(config, (db) =>
     importRows(
-      { db, mediaStore: dryRun ? NOWHERE : createDiskMediaStore(config.dataDir) },
+      { db, mediaStore: choices.dryRun ? NOWHERE : createDiskMediaStore(config.dataDir) },
       files.flatMap((file) => file.rows),
-      { publish, dryRun, defaults: defaults.values },
+      { ...choices, defaults: defaults.values, onProgress: (share) => bar.update(share) },
     ),
-  );
+  ).finally(() => bar.stop());
 
-  for (const warning of warnings) console.error(`Left out a value in ${warning}`);
-  for (const refusal of refused) console.error(`Refused ${refusal}`);
-  console.log(
-    `${added} added, ${updated} updated, ${unchanged} unchanged, ${refused.length} refused`,
-  );
-  if (dryRun) console.log('This was a dry run: nothing was saved');
-  process.exitCode = refused.length > 0 ? 1 : 0;
+  printReport(report);
+  if (choices.dryRun) console.log('This was a dry run: nothing was saved');
+  process.exitCode = report.refused.length > 0 ? 1 : 0;
 }

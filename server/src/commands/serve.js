@@ -31,5 +31,5 @@ async function serveFrom(db, config, { samples, samplesIfNew }) {
 }
 
 export default function serve(config, options) {
-  return withDatabase(config, (db) => serveFrom(db, config, options));
+  return withDatabase({ ...config, role: 'server' }, (db) => serveFrom(db, config, options));
 }

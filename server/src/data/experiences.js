@@ -1,15 +1,20 @@
-import { toOccurrence, toSpan } from '@local-experiences/domain';
+import { toOccurrence } from '@local-experiences/domain';
 import { sql } from 'kysely';
+import { COUNT, asRecords, isAmong } from './fragments.js';
 
-const SCALARS = `title description category budget priceMinCents priceMaxCents lat lng address town
-  province phone website isHiddenGem isSample status`.split(/\s+/);
+const WRITABLE = `title description category budget priceMinCents priceMaxCents lat lng address town
+  province phone website hours repeats tags isHiddenGem isSample status editedInApp`.split(/\s+/);
+
+// Two edits within a millisecond must still differ, as this is what tells a stale copy.
+const NEXT_UPDATED_AT = sql`greatest(now(), experiences.updated_at + interval '1 millisecond')`;
 
 const selectWhole = (db) =>
   db
     .selectFrom('experiences as e')
-    .select(['id', ...SCALARS, 'hours', 'repeats', 'tags', 'thumbsCount'])
+    .select(['id', ...WRITABLE, 'thumbsCount', 'createdBy', 'createdAt', 'updatedAt'])
     .select([
-      sql`(select coalesce(json_agg(json_build_object('startsAt', starts_at, 'endsAt', ends_at)
+      sql`(select coalesce(json_agg(json_build_object(
+        'start', extract(epoch from starts_at) * 1000, 'end', extract(epoch from ends_at) * 1000)
         order by starts_at, ends_at), '[]') from occurrences where experience_id = e.id)`.as(
         'occurrences',
       ),
@@ -18,25 +23,59 @@ const selectWhole = (db) =>
         from photos where experience_id = e.id)`.as('photos'),
     ]);
 
-const withUtcDates = (row) => ({
-  ...row,
-  occurrences: row.occurrences.map(toSpan).map(toOccurrence),
-});
+async function readWhole(query) {
+  const rows = await query.execute();
+  for (const row of rows) row.occurrences = row.occurrences.map(toOccurrence);
+  return rows;
+}
 
-export const readExperiences = async (db, ids) =>
-  (await selectWhole(db).where('id', 'in', ids).execute()).map(withUtcDates);
+export const readExperiences = (db, ids) => readWhole(selectWhole(db).where(isAmong('id', ids)));
 
-export const readExperiencesTitled = async (db, title) =>
-  (
-    await selectWhole(db)
-      .where(sql`lower(title)`, '=', sql`lower(${title})`)
-      .execute()
-  ).map(withUtcDates);
+/** Those that the public may know of: published, or archived since. */
+export const readReleasedExperiences = (db, ids) =>
+  readWhole(selectWhole(db).where(isAmong('id', ids)).where('wasPublished', '=', true));
+
+/** Reads them for changing: no other transaction can until this one ends. */
+export async function lockExperiences(transaction, ids) {
+  await sql`select from experiences where ${isAmong('id', ids)} order by id for no key update`.execute(
+    transaction,
+  );
+  return readExperiences(transaction, ids);
+}
+
+/** `{id, title, lat, lng}` of every item, by title. */
+export const readPlaces = (db) =>
+  db
+    .selectFrom('experiences')
+    .select(['id', 'title', 'lat', 'lng'])
+    .orderBy('title')
+    .orderBy('id')
+    .execute();
+
+/** What a curator may edit, latest first, with every one of `words` in the title. */
+export function readCuratorPage(db, curatorId, { status, words, limit, offset }) {
+  const ids = db
+    .selectFrom('experiences')
+    .select('id')
+    .where(sql`(created_by = ${curatorId} or created_by is null)`)
+    .$if(Boolean(status), (query) => query.where('status', '=', status))
+    .where((where) =>
+      where.and(
+        words.map(
+          (word) =>
+            sql`strpos(regexp_replace(lower(normalize(title, nfkd)), '[\u0300-\u036f''‘’]', '', 'g'), ${word}) > 0`,
+        ),
+      ),
+    );
+  const latestFirst = (query) => query.orderBy('updatedAt', 'desc').orderBy('id');
+  return readWhole(
+    latestFirst(selectWhole(db).where('id', 'in', latestFirst(ids).limit(limit).offset(offset))),
+  );
+}
 
 export const hasExperiences = async (db) =>
   Boolean(await db.selectFrom('experiences').select('id').limit(1).executeTakeFirst());
 
-const COUNT = sql`count(*)::integer`.as('count');
 const published = (db) => db.selectFrom('experiences').where('status', '=', 'published');
 
 export const countPublishedSamples = async (db) =>
@@ -50,7 +89,7 @@ export const countByProvinceAndCategory = (db) =>
 export async function archiveSamples(db) {
   const rows = await db
     .updateTable('experiences')
-    .set({ status: 'archived', updatedAt: sql`now()` })
+    .set({ status: 'archived', updatedAt: NEXT_UPDATED_AT })
     .where('isSample', '=', true)
     .where('status', '!=', 'archived')
     .returning('id')
@@ -58,39 +97,42 @@ export async function archiveSamples(db) {
   return rows.length;
 }
 
-/** Adds or replaces an experience, with its occurrences and photos. */
-export function saveExperience(db, experience) {
-  const { id, occurrences, photos } = experience;
-  const columns = Object.fromEntries([
-    ...SCALARS.map((name) => [name, experience[name]]),
-    ...['hours', 'repeats', 'tags'].map((name) => [
-      name,
-      sql`${JSON.stringify(experience[name])}::text::jsonb`,
-    ]),
-  ]);
-  const children = {
-    occurrences,
-    photos: photos.map((photo, position) => ({ ...photo, position })),
-  };
-
-  return db.transaction().execute(async (transaction) => {
-    await transaction
-      .insertInto('experiences')
-      .values({ id, ...columns })
-      .onConflict((conflict) =>
-        conflict.column('id').doUpdateSet({ ...columns, updatedAt: sql`now()` }),
-      )
-      .execute();
-    for (const [table, rows] of Object.entries(children)) {
-      await transaction.deleteFrom(table).where('experienceId', '=', id).execute();
-      if (rows.length === 0) continue;
-      await transaction
-        .insertInto(table)
-        .values(rows.map((row) => ({ ...row, experienceId: id })))
-        .execute();
-    }
-  });
+function insertAll(transaction, table, columns, rows) {
+  return transaction
+    .insertInto(table)
+    .columns(columns)
+    .expression((query) => query.selectFrom(asRecords(table, columns, rows)).select(columns));
 }
+
+const CHILD_COLUMNS = {
+  occurrences: ['startsAt', 'endsAt'],
+  photos: ['storagePath', 'width', 'height', 'thumbhash', 'credit', 'position'],
+};
+
+/** Adds or replaces experiences, with their occurrences and photos. */
+export async function saveExperiences(transaction, experiences, { keepUpdatedAt } = {}) {
+  if (experiences.length === 0) return;
+  const replacements = Object.fromEntries(
+    WRITABLE.map((name) => [name, sql.ref(`excluded.${name}`)]),
+  );
+  if (!keepUpdatedAt) replacements.updatedAt = NEXT_UPDATED_AT;
+  await insertAll(transaction, 'experiences', ['id', 'createdBy', ...WRITABLE], experiences)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(replacements))
+    .execute();
+
+  const ids = experiences.map(({ id }) => id);
+  for (const [table, columns] of Object.entries(CHILD_COLUMNS)) {
+    const rows = experiences.flatMap((experience) =>
+      experience[table].map((row, position) => ({ ...row, position, experienceId: experience.id })),
+    );
+    await transaction.deleteFrom(table).where(isAmong('experienceId', ids)).execute();
+    if (rows.length > 0)
+      await insertAll(transaction, table, ['experienceId', ...columns], rows).execute();
+  }
+}
+
+/** The embedded database has no autovacuum, and plans badly on a table that it takes to be small. */
+export const refreshStatistics = (db) => sql`analyze experiences, occurrences, photos`.execute(db);
 
 /**
  * `{ids, snapshot}`: what changed since an earlier call's snapshot, or everything without one.

@@ -1,17 +1,32 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+async function syncFolder(folder) {
+  if (process.platform === 'win32') return;
+  const handle = await open(folder, 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
+/** The photo files in a folder's `media`. */
 export function createDiskMediaStore(dataDir) {
   const folder = join(dataDir, 'media');
   return {
     folder,
+    has: (name) => existsSync(join(folder, name)),
+    get: (name) => readFile(join(folder, name)),
     async put(name, bytes) {
       await mkdir(folder, { recursive: true });
       // A photo's URL is cached for ever, so it must never name a half-written file.
       const partial = join(folder, `.${randomUUID()}`);
-      await writeFile(partial, bytes, { flush: true });
-      await rename(partial, join(folder, name));
+      try {
+        await writeFile(partial, bytes, { flush: true });
+        await rename(partial, join(folder, name));
+      } finally {
+        await rm(partial, { force: true });
+      }
+      await syncFolder(folder);
     },
   };
 }
@@ -19,5 +34,10 @@ export function createDiskMediaStore(dataDir) {
 /** The stand-in for tests. */
 export function createMemoryMediaStore() {
   const files = new Map();
-  return { files, put: async (name, bytes) => void files.set(name, bytes) };
+  return {
+    files,
+    has: (name) => files.has(name),
+    get: async (name) => files.get(name),
+    put: async (name, bytes) => void files.set(name, bytes),
+  };
 }

@@ -1,82 +1,100 @@
-import {
-  BUDGETS,
-  CATEGORY_LABELS,
-  PROVINCES,
-  STATUSES,
-  TAG_LABELS,
-  toWords,
-} from '@local-experiences/domain';
-import { draftSchema, uuid } from '@local-experiences/domain/schemas';
+import { BUDGET_LABELS, STATUSES, TAG_LABELS } from '@local-experiences/domain';
+import { draftSchema, plainText, uuid } from '@local-experiences/domain/schemas';
 import { UserError } from '../errors.js';
-import { parseDates, parseHours, parseRepeats } from './schedules.js';
+import { escapeFormula, partsOf, unescapeFormula } from './cellText.js';
+import { formatDates, parseDates } from './datesColumn.js';
+import { formatHours, parseHours } from './hoursColumn.js';
+import { formatRepeats, parseRepeats } from './repeatsColumn.js';
+import { choice, keyOf, toCents, toDegrees, toFlag, toPhone } from './valueReaders.js';
 
-const keyOf = (text) => toWords(text).join('');
-const toList = (text) =>
-  text
-    .split(';')
-    .map((part) => part.trim())
-    .filter(Boolean);
+const LONGEST_CELL = 30_000;
+const NO_VALUE = /^(n\/a|#n\/a|null|-)$/i;
 
-/** Reads a value from a list, or a `{value: label}` map, in any letter case or spacing. */
-function choice(options) {
-  const labelled = Array.isArray(options)
-    ? options.map((value) => [value, value])
-    : Object.entries(options);
-  return (text) => {
-    const found = labelled.find((names) => names.some((name) => keyOf(name) === keyOf(text)));
-    if (!found)
-      throw new Error(`"${text}" is not one of: ${labelled.map(([value]) => value).join(', ')}`);
-    return found[0];
-  };
-}
+const toCategory = choice({
+  family: ['families', 'kids', 'family outings'],
+  market: [],
+  event: ['festival', 'live events', 'events and festivals'],
+  outdoor: ['outdoor activities', 'nature'],
+  food: ['restaurant', 'cafe', 'food and drink', 'food & drink', 'eating out'],
+  culture: ['cultural', 'museum', 'arts and culture', 'arts & culture'],
+  nightlife: ['bar', 'club'],
+});
+const toProvince = choice({
+  'Eastern Cape': ['EC', 'Oos-Kaap'],
+  'Free State': ['FS', 'Vrystaat'],
+  Gauteng: ['GP', 'GT'],
+  'KwaZulu-Natal': ['KZN'],
+  Limpopo: ['LP'],
+  Mpumalanga: ['MP'],
+  'North West': ['NW', 'Noordwes'],
+  'Northern Cape': ['NC', 'Noord-Kaap'],
+  'Western Cape': ['WC', 'Wes-Kaap'],
+});
+const toTag = choice(TAG_LABELS);
+const creditSchema = plainText('A credit', 300);
 
-function toDecimal(text) {
-  const plain = text.replace(',', '.').replace('−', '-');
-  if (!/^[+-]?\d+(\.\d+)?$/.test(plain)) throw new Error(`"${text}" is not a number`);
-  return Number(plain);
-}
+const price = (field, also) => ({ field, also, read: toCents, write: (cents) => cents / 100 });
+const degrees = (also) => ({ also, read: toDegrees, write: Number, isVital: true });
+const flag = (field) => ({ field, read: toFlag, write: (isOn) => (isOn ? 'yes' : 'no') });
+const list = (values) => values.join(';');
 
-function toCents(text) {
-  // With both marks, as in 1,250.50, the first can only group thousands.
-  const plain = text.replace(/^R|\s/gi, '').replace(/[.,](?=\d{3}[.,]\d\d$)/, '');
-  if (/[.,]\d{3}/.test(plain)) throw new Error(`"${text}" is ambiguous; write it like 1250,50`);
-  return Math.round(toDecimal(plain) * 100);
-}
-
-const flagWord = choice(['yes', 'true', '1', 'no', 'false', '0']);
-const toFlag = (text) => ['yes', 'true', '1'].includes(flagWord(text));
-
-/** Each column's field, reader and other headings. A row is refused when a vital one is unreadable. */
-const COLUMNS = {
-  id: { read: (text) => uuid.safeParse(text).data },
-  title: { read: (text) => text.replace(/\s+/g, ' '), also: ['name'], isVital: true },
-  description: {},
-  category: { read: choice(CATEGORY_LABELS), isVital: true },
-  budget: { read: choice(BUDGETS), isVital: true },
-  price_min: { field: 'priceMinCents', read: toCents },
-  price_max: { field: 'priceMaxCents', read: toCents },
-  lat: { also: ['latitude'], read: toDecimal, isVital: true },
-  lng: { also: ['lon', 'long', 'longitude'], read: toDecimal, isVital: true },
-  address: { also: ['address1'] },
-  town: { also: ['city'] },
-  province: { also: ['stateprovince'], read: choice(PROVINCES) },
-  phone: {},
-  website: { also: ['websiteurl'] },
-  hours: { read: parseHours },
-  dates: { field: 'occurrences', read: parseDates },
-  repeats: { read: parseRepeats },
-  tags: { read: (text) => toList(text).map(choice(TAG_LABELS)) },
-  hidden_gem: { field: 'isHiddenGem', read: toFlag },
-  photos: { field: 'photoPaths', read: toList },
-  photo_credit: { field: 'photoCredit' },
-  status: { read: choice(STATUSES), isVital: true },
-  sample: { field: 'isSample', read: toFlag },
+/** One line credits every photo. Otherwise each has its own line, with "-" for none. */
+const credits = {
+  field: 'photoCredits',
+  read: (text) =>
+    partsOf(text, '\n').map((line) => (line === '-' ? null : creditSchema.parse(line))),
+  write: (lines) =>
+    new Set(lines).size > 1 ? lines.map((line) => line ?? '-').join('\n') : (lines[0] ?? ''),
 };
 
-export const columnFor = (heading) =>
-  Object.keys(COLUMNS).find((name) =>
-    [keyOf(name), ...(COLUMNS[name].also ?? [])].includes(keyOf(heading)),
-  );
+/**
+ * Each column's field, other headings, reader and writer. A row is refused when a vital one is
+ * unreadable. A reader may `warn` of a part that it leaves out.
+ */
+const COLUMNS = {
+  id: { read: (text) => uuid.safeParse(text).data },
+  title: { also: ['name'], isVital: true, isFreeText: true },
+  description: { isFreeText: true },
+  category: { read: toCategory, isVital: true },
+  budget: { read: choice(BUDGET_LABELS), isVital: true },
+  price_min: price('priceMinCents', ['minprice', 'price']),
+  price_max: price('priceMaxCents', ['maxprice']),
+  lat: degrees(['latitude']),
+  lng: degrees(['lon', 'long', 'longitude']),
+  address: { also: ['address1', 'streetaddress'], isFreeText: true },
+  town: { also: ['city'], isFreeText: true },
+  province: { also: ['stateprovince'], read: toProvince },
+  phone: { also: ['telephone', 'tel', 'phonenumber'], read: toPhone },
+  website: { also: ['websiteurl'] },
+  hours: { also: ['openinghours'], read: parseHours, write: formatHours },
+  dates: { field: 'occurrences', also: ['date'], read: parseDates, write: formatDates },
+  repeats: { read: parseRepeats, write: formatRepeats },
+  tags: {
+    read: (text, warn) =>
+      partsOf(text, /[;,]/).flatMap((name) => {
+        try {
+          return toTag(name);
+        } catch {
+          warn(`"${name}" is not a known tag`);
+          return [];
+        }
+      }),
+    write: list,
+  },
+  hidden_gem: flag('isHiddenGem'),
+  photos: { field: 'photoPaths', also: ['photo'], read: (text) => partsOf(text, ';'), write: list },
+  photo_credit: credits,
+  status: { read: choice(Object.fromEntries(STATUSES.map((name) => [name, []]))), isVital: true },
+  sample: flag('isSample'),
+};
+
+export const COLUMN_NAMES = Object.keys(COLUMNS);
+
+/** The column that a heading names, leaving aside a note in brackets: "Price min (R)". */
+export function columnFor(heading) {
+  const key = keyOf(heading.replace(/\(.*\)\W*$/, ''));
+  return COLUMN_NAMES.find((name) => keyOf(name) === key || COLUMNS[name].also?.includes(key));
+}
 
 /** "FIELD=VALUE" options as `{column: value}`. */
 export const readPairs = (pairs = []) =>
@@ -89,40 +107,36 @@ export const readPairs = (pairs = []) =>
     }),
   );
 
-/** `{column: heading}` for a file's headings, given the ones mapped by hand. */
-export function matchHeadings(headings, mapped) {
-  const matched = {};
-  for (const [column, wanted] of Object.entries(mapped)) {
-    matched[column] = headings.find((heading) => keyOf(heading) === keyOf(wanted));
-    if (!matched[column])
-      throw new UserError(`The file has no column "${wanted}" to map to ${column}`);
-  }
-  const free = headings.filter(
-    (heading) => columnFor(heading) && !Object.values(matched).includes(heading),
-  );
-  for (const heading of free) matched[columnFor(heading)] ??= heading;
-  return matched;
+function describeProblem(column, error) {
+  const mayBeMisplaced = error.issues && ['lat', 'lng'].includes(column);
+  const hint = mayBeMisplaced
+    ? ' (is a minus sign missing, or are latitude and longitude swapped?)'
+    : '';
+  return `${column}: ${error.issues?.[0].message ?? error.message}${hint}`;
 }
 
-/** `{column: text}` as `{values, refusals, warnings}`. Empty cells give no value. */
+/** `[[column, text]]` as `{values, refusals, warnings}`. Empty cells give no value. */
 export function readCells(cells) {
   const result = { values: {}, refusals: [], warnings: [] };
-  for (const [column, cell] of Object.entries(cells)) {
-    const { field = column, read = String, isVital } = COLUMNS[column];
-    const text = String(cell ?? '').trim();
-    if (!text) continue;
+  for (const [column, cell = ''] of cells) {
+    const { field = column, read = String, isVital, isFreeText } = COLUMNS[column];
+    const text = unescapeFormula(cell.trim());
+    if (!text || (!isFreeText && NO_VALUE.test(text))) continue;
     try {
-      const value = read(text);
+      if (text.length > LONGEST_CELL) throw new Error('the cell has over 30,000 characters');
+      const value = read(text, (problem) => result.warnings.push(`${column}: ${problem}`));
+      if (value === undefined || value.length === 0) continue;
       result.values[field] = draftSchema.shape[field]?.parse(value) ?? value;
     } catch (error) {
-      const hint =
-        error.issues && ['lat', 'lng'].includes(column)
-          ? ' (is a minus sign missing, or are latitude and longitude swapped?)'
-          : '';
-      result[isVital ? 'refusals' : 'warnings'].push(
-        `${column}: ${error.issues?.[0].message ?? error.message}${hint}`,
-      );
+      result[isVital ? 'refusals' : 'warnings'].push(describeProblem(column, error));
     }
   }
   return result;
 }
+
+/** The reverse of `readCells`, as a cell for each column. */
+export const writeCells = (values) =>
+  Object.entries(COLUMNS).map(([column, { field = column, write = String }]) => {
+    const cell = values[field] == null ? '' : write(values[field]);
+    return typeof cell === 'string' ? escapeFormula(cell) : cell;
+  });

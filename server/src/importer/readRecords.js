@@ -1,60 +1,138 @@
+import { isUtf8 } from 'node:buffer';
 import { readFile, stat } from 'node:fs/promises';
+import { extname } from 'node:path';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { parse } from 'csv-parse/sync';
+import { unzipSync } from 'fflate';
+import readWorkbook from 'read-excel-file/node';
 import { UserError } from '../errors.js';
 
 const MOST_BYTES = 100_000_000;
+const MOST_ROWS = 250_000;
 const LINES_ABOVE_HEADINGS = 20;
+const DELIMITERS = [',', ';', '\t', '|'];
 
-function fromGeoJson(text) {
-  const { features } = JSON.parse(text);
+const toText = (bytes) => legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+const isBlank = (cell) => cell.trim() === '';
+
+function checkSize(bytes, rows = 0) {
+  if (bytes > MOST_BYTES) throw new Error('it holds over 100 MB; split it');
+  if (rows > MOST_ROWS) throw new Error('it has over 250,000 rows; split it');
+}
+
+function fromGeoJson(bytes) {
+  const document = JSON.parse(toText(bytes));
+  const features = document?.type === 'Feature' ? [document] : document?.features;
   if (!Array.isArray(features)) throw new Error('it is not a GeoJSON FeatureCollection');
-  return features.map((feature, index) => {
-    const [lng, lat] = feature?.geometry?.type === 'Point' ? feature.geometry.coordinates : [];
-    const point = lat === undefined ? {} : { lat, lng };
+  checkSize(0, features.length);
+  const properties = [
+    ...new Set(features.flatMap((feature) => Object.keys(feature?.properties ?? {}))),
+  ];
+  // The point comes first, so that it outranks a property of the same name.
+  const headings = ['lng', 'lat', ...properties, 'id'];
+  const toCell = (value) =>
+    [value ?? '']
+      .flat()
+      .map((part) => (typeof part === 'object' ? JSON.stringify(part) : part))
+      .join(';');
+  const records = features.map((feature, index) => {
+    const { type = 'Point', coordinates } = feature?.geometry ?? {};
+    const values = properties.map((name) => feature?.properties?.[name]);
     return {
       where: `feature ${index + 1}`,
-      cells: { id: feature?.id, ...feature?.properties, ...point },
+      cells: [coordinates?.[0], coordinates?.[1], ...values, feature?.id].map(toCell),
+      problem: type !== 'Point' && `its geometry is a ${type}, not a Point`,
     };
   });
+  return [{ headings, records, mayRepeatHeadings: true }];
 }
 
-function fromCsv(text, isHeading) {
-  // Spreadsheets often have a title above the headings.
-  const lines = text.split(/\r\n|\r|\n/, LINES_ABOVE_HEADINGS);
-  const headingsIn = (line) => line.split(/[,;\t]/).filter(isHeading).length;
-  const headerIndex = Math.max(
-    0,
-    lines.findIndex((line) => headingsIn(line) >= 2),
-  );
-  const header = lines[headerIndex];
-  const [delimiter] = [',', ';', '\t'].sort(
-    (a, b) => header.split(b).length - header.split(a).length,
-  );
-  const rows = parse(text, {
+/** Spreadsheets often have a title above the headings, so the row with most known ones is taken. */
+function findHeadings(rows, isHeading) {
+  const scores = rows.map((cells) => cells.filter(isHeading).length);
+  const score = Math.max(0, ...scores);
+  return { index: Math.max(0, scores.indexOf(score)), score };
+}
+
+function toTable([first, ...records]) {
+  const headings = first?.cells ?? [];
+  const width = headings.findLastIndex((heading) => !isBlank(heading)) + 1;
+  for (const record of records) {
+    if (!record.cells.slice(width).every(isBlank))
+      record.problem =
+        'it has more cells than there are headings; is a comma or quote out of place?';
+  }
+  const isData = ({ cells }) =>
+    !cells.every(isBlank) && !cells.every((cell, at) => cell === headings[at]);
+  return { headings, records: records.filter(isData) };
+}
+
+function fromCsv(bytes, isHeading) {
+  const text = toText(bytes).replace(/\r\n?/g, '\n');
+  const lines = text.split('\n', LINES_ABOVE_HEADINGS);
+  const [{ delimiter, index }] = DELIMITERS.map((mark) => ({
+    delimiter: mark,
+    ...findHeadings(
+      lines.map((line) => line.split(mark)),
+      isHeading,
+    ),
+  })).sort((a, b) => b.score - a.score);
+
+  const records = parse(text, {
     delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    from_line: headerIndex + 1,
-    info: true,
+    from_line: index + 1,
+    to: MOST_ROWS + 2,
     relax_quotes: true,
     relax_column_count: true,
+    ltrim: true,
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
+    on_record: (cells, { lines: lastLine }) => ({
+      where: `line ${lastLine - cells.join('').split('\n').length + 1}`,
+      cells,
+    }),
   });
-  const headings = rows.shift()?.record ?? [];
-  return rows.map(({ record, info }) => ({
-    where: `line ${info.lines}`,
-    cells: Object.fromEntries(headings.map((heading, at) => [heading, record[at]])),
-    hasExtraCells: record.slice(headings.length).some((cell) => cell.trim()),
-  }));
+  checkSize(0, records.length - 1);
+  return [toTable(records)];
 }
 
-/** A CSV or GeoJSON file as `[{where, cells}]`. */
+/** Excel has no time zones, and the library gives a cell's clock time as UTC. */
+const sheetCell = (value) =>
+  value instanceof Date
+    ? new Date(Math.round(value / 60_000) * 60_000).toISOString().slice(0, 16).replace('T00:00', '')
+    : String(value ?? '');
+
+async function fromWorkbook(bytes, isHeading) {
+  let unzippedBytes = 0;
+  unzipSync(bytes, {
+    filter: ({ name, originalSize }) =>
+      name.endsWith('.xml') && checkSize((unzippedBytes += originalSize)),
+  });
+  return (await readWorkbook(bytes))
+    .filter(({ data }) => data.length > 0)
+    .map(({ sheet, data }) => {
+      checkSize(0, data.length - 1);
+      const rows = data.map((cells) => cells.map(sheetCell));
+      const { index } = findHeadings(rows.slice(0, LINES_ABOVE_HEADINGS), isHeading);
+      const records = rows.map((cells, at) => ({
+        where: `sheet "${sheet}", row ${at + 1}`,
+        cells,
+      }));
+      return { ...toTable(records.slice(index)), sheet };
+    });
+}
+
+const READERS = { '.xlsx': fromWorkbook, '.geojson': fromGeoJson, '.json': fromGeoJson };
+
+/** A file's tables, as `[{headings, records: [{where, cells, problem}]}]`. */
 export async function readRecords(path, isHeading) {
   try {
-    if ((await stat(path)).size > MOST_BYTES) throw new Error('it is over 100 MB');
-    const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(path));
-    return /\.(geo)?json$/i.test(path) ? fromGeoJson(text) : fromCsv(text, isHeading);
+    const extension = extname(path).toLowerCase();
+    if (['.xls', '.ods', '.numbers'].includes(extension))
+      throw new Error('save it as .xlsx or .csv first');
+    checkSize((await stat(path)).size);
+    return await (READERS[extension] ?? fromCsv)(await readFile(path), isHeading);
   } catch (error) {
-    throw new UserError(`${path} cannot be read as UTF-8 CSV or GeoJSON: ${error.message}`);
+    throw new UserError(`${path} cannot be read: ${error.message}`);
   }
 }

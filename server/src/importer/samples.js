@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { chooseScenes } from '../../samples/artwork/chooseScenes.js';
-import { importRows, readRows } from './importRows.js';
+import { importRows } from './importRows.js';
+import { readRows } from './readRows.js';
 
 const LISTINGS = fileURLToPath(new URL('../../samples/listings', import.meta.url));
 
@@ -14,7 +15,7 @@ export async function importSamples(stores) {
   );
   const rows = files.flatMap((file) => file.rows);
   chooseScenes(rows.map((row) => row.values)).forEach((scene, index) => {
-    Object.assign(rows[index].values, { photoPaths: [scene], photoCredit: 'Illustration' });
+    Object.assign(rows[index].values, { photoPaths: [scene], photoCredits: ['Illustration'] });
   });
   const loadPhoto = (scene) => sharp(scene).png({ compressionLevel: 0 }).toBuffer();
   return importRows(stores, rows, { publish: true, loadPhoto });

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { readFile, readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { readExperiences, readPlaces } from '../../src/data/experiences.js';
+import { exportRows } from '../../src/importer/exportRows.js';
+import { importRows } from '../../src/importer/importRows.js';
+import { readRows } from '../../src/importer/readRows.js';
+import { picture } from '../support/pictures.js';
+import { startTestServer } from '../support/testServer.js';
+
+const HEADINGS = 'title,category,budget,lat,lng';
+let server;
+
+async function readAll({ stores: { db } }) {
+  const items = await readExperiences(
+    db,
+    (await readPlaces(db)).map(({ id }) => id),
+  );
+  return items
+    .map((item) => ({ ...item, createdAt: 0, updatedAt: 0 }))
+    .sort((a, b) => a.id.localeCompare(b.id));
+}
+const titled = async (title) => (await readAll(server)).filter((item) => item.title === title);
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+test('decimal commas are read, a bad phone number only warns, and a second import changes nothing', async () => {
+  const text =
+    'Name;Latitude;Lon;Category;Budget;Phone\nMark;-29,858;31,029;Markets;Free;031 CALL NOW';
+  expect(await server.importText(text)).toMatchObject({
+    added: 1,
+    warnings: [expect.stringContaining('phone')],
+  });
+  expect(await titled('Mark')).toMatchObject([
+    { lat: -29.858, lng: 31.029, province: 'KwaZulu-Natal' },
+  ]);
+  expect(await server.importText(text)).toMatchObject({ added: 0, updated: 0, unchanged: 1 });
+});
+
+test.each([
+  ['33.93,18.86', 'minus sign'],
+  ['18.86,-33.93', 'swapped'],
+  ['-29.5,28.2', 'Lesotho'],
+])('a place at %s is refused', async (point, cause) => {
+  const { refused } = await server.importText(`${HEADINGS}\nLost,food,R,${point}`);
+  expect(refused).toEqual([expect.stringMatching(`line 2 .Lost.*${cause}`)]);
+});
+
+test('rows within 100 m pool their dates, and do so alike the second time', async () => {
+  const rows = [0, 0.0008, 0.0014].map(
+    (north, at) => `Gig,event,R,${-27 + north},27,2027-05-0${at + 1}`,
+  );
+  const text = [`${HEADINGS},dates`, ...rows].join('\n');
+  expect(await server.importText(text)).toMatchObject({ added: 2, pooled: 1 });
+  expect((await titled('Gig')).map((item) => item.occurrences.length).sort()).toEqual([1, 2]);
+  expect(await server.importText(text)).toMatchObject({ added: 0, updated: 0, unchanged: 2 });
+});
+
+test('empty cells, defaults and a dry run replace nothing, and only a status cell unpublishes', async () => {
+  await server.importText(`${HEADINGS},description\nKiln,culture,R,-28,25,Old bricks`);
+  const again = (cells, options) =>
+    server.importText(`${HEADINGS},description,status\nKILN,,,-28,25,${cells}`, undefined, options);
+  await again(',', { publish: false, defaults: { category: 'food', phone: '053 555 0100' } });
+  expect(await again('New bricks,', { dryRun: true })).toMatchObject({ updated: 1 });
+  expect(await titled('KILN')).toMatchObject([
+    { category: 'culture', description: 'Old bricks', phone: '053 555 0100', status: 'published' },
+  ]);
+  await again(',draft');
+  expect(await titled('KILN')).toMatchObject([{ status: 'draft' }]);
+});
+
+test('an export imports into an empty database as the same catalogue, photos included', async () => {
+  await picture().jpeg().toFile(join(server.dataDir, 'a.jpg'));
+  await picture('gold').png().toFile(join(server.dataDir, 'b.png'));
+  const report = await server.importText(
+    `id,${HEADINGS},description,price_min,phone,hours,dates,repeats,tags,photos,photo_credit,status
+    ,=SUM(A1),market,,-26.1,28.1,"''@home; ""two""\nlines",99.50,+27 11 555 0100,Fr 20:00-02:00,24/09/2027,last Saturday 9am-2pm except 27/03/2027,crafts;kids,a.jpg;b.png,"-\nA. Maker",
+    ${randomUUID()},Twin,food,R,-26,28,,,,,,,,a.jpg,,archived
+    ${randomUUID()},Twin,food,R,-26,28,,,,,,,,,,
+    ,Just a title,,,,,,,,,,,,,,draft`,
+  );
+  expect(report).toMatchObject({ added: 4, refused: [], warnings: [] });
+  const path = join(server.dataDir, 'out', 'all.csv');
+  await exportRows(server.stores, path);
+  expect(await readFile(path, 'utf8')).toMatch(/"'=SUM\(A1\)","''@home.*,-26\.1,.*"'\+27/s);
+
+  const other = await startTestServer();
+  try {
+    const { rows } = await readRows(path);
+    expect(await importRows(other.stores, rows, {})).toMatchObject({ refused: [], warnings: [] });
+    expect(await readAll(other)).toEqual(await readAll(server));
+    const names = await readdir(server.stores.mediaStore.folder);
+    expect(names).toHaveLength(6);
+    for (const name of names)
+      expect(await other.stores.mediaStore.get(name)).toEqual(
+        await server.stores.mediaStore.get(name),
+      );
+    expect(await importRows(server.stores, rows, {})).toMatchObject({ added: 0, updated: 0 });
+  } finally {
+    await other.close();
+  }
+});

@@ -1,0 +1,108 @@
+import {
+  DAY_MS,
+  MONTH_NAMES,
+  clockOf,
+  dayOf,
+  isoDay,
+  sastInstant,
+  toOccurrence,
+  toSpan,
+} from '@local-experiences/domain';
+import { calendarDay } from '@local-experiences/domain/schemas';
+import { partsOf, simplified, unreadable } from './cellText.js';
+import { TIME_SPAN, parseTime, parseTimeSpan } from './clockTimes.js';
+
+const EXAMPLE = '2027-03-06 09:00/2027-03-06 14:00';
+const MONTHS = MONTH_NAMES.map((name) => name.toLowerCase());
+const MONTH = `(${MONTHS.join('|')})[a-z]*\\.?`;
+const ORDINAL = String.raw`(\d\d?)(?:st|nd|rd|th)?`;
+const DAY = /(\d{4}-\d\d-\d\d)/;
+const ONLY_TIMES = new RegExp(`^${TIME_SPAN}$`);
+
+const isoDate = (year, month, day) =>
+  [year, MONTHS.indexOf(month) + 1 || month, day]
+    .map((part) => String(part).padStart(2, '0'))
+    .join('-');
+
+/** South Africans write the day first, or the year first. */
+const DAY_FORMS = [
+  [/\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /g, ''],
+  [/\b(\d{4})[/.](\d\d?)[/.](\d\d?)\b/g, (_, year, month, day) => isoDate(year, month, day)],
+  [
+    /(?<![\d:]|\d{4}-|\d{4}-\d\d-)(\d\d?)([/.-])(\d\d?)\2(\d{4})\b/g,
+    (_, day, mark, month, year) => isoDate(year, month, day),
+  ],
+  [
+    new RegExp(`^${ORDINAL}(?: ${MONTH})? ?(?:-|to) ?${ORDINAL} ${MONTH} (\\d{4})$`),
+    (_, first, firstMonth, last, month, year) =>
+      `${isoDate(year, firstMonth ?? month, first)}/${isoDate(year, month, last)}`,
+  ],
+  [
+    new RegExp(`\\b${ORDINAL}[ -]${MONTH}[ ,-]+(\\d{4})\\b`, 'g'),
+    (_, day, month, year) => isoDate(year, month, day),
+  ],
+  [
+    new RegExp(`\\b${MONTH} ${ORDINAL},? (\\d{4})\\b`, 'g'),
+    (_, month, day, year) => isoDate(year, month, day),
+  ],
+];
+
+/** Simplified text with each day in it written YYYY-MM-DD. */
+export const withIsoDays = (text) =>
+  DAY_FORMS.reduce((result, [form, toIso]) => result.replace(form, toIso), text);
+
+function checkedDay(day) {
+  if (calendarDay.safeParse(day).success) return day;
+  throw new Error(`${day} is not a real day from 2000 to 2099; write the day before the month`);
+}
+
+function toInstant(day, time) {
+  if (/^\d\d:\d\d(:\d\d(\.\d+)?)?(z|[+-]\d\d:\d\d)$/.test(time))
+    return Date.parse(`${day}T${time.toUpperCase()}`);
+  const [, clock, seconds = 0] = /^(.*?)(?:(?<=:\d\d):([0-5]\d(?:\.\d+)?))?$/.exec(time);
+  return (
+    sastInstant(day, parseTime(clock)) +
+    Math.round(seconds * 1000) +
+    (/^24/.test(clock) ? DAY_MS : 0)
+  );
+}
+
+const trimJoiners = (text = '') =>
+  text.replace(/^(t|[ ,]*(at |from )?)/, '').replace(/ ?(\/|-|to|until)? ?$/, '');
+
+function parseRange(text) {
+  const [before, firstDay, ...rest] = withIsoDays(text).split(DAY);
+  if (before.replace('from', '').trim() || !firstDay || rest.length > 3) unreadable(text, EXAMPLE);
+  const [firstTime, lastTime] = [rest[0], rest[2]].map(trimJoiners);
+  const days = [firstDay, rest[1] ?? firstDay].map(checkedDay);
+
+  if (rest.length === 1 && firstTime) {
+    const times = firstTime.replace('/', '-');
+    if (!ONLY_TIMES.test(times)) throw new Error(`"${text}" needs an end, as in "${EXAMPLE}"`);
+    const { opens, closes } = parseTimeSpan(times);
+    return {
+      start: sastInstant(firstDay, opens),
+      end: sastInstant(firstDay, closes) + (closes > opens ? 0 : DAY_MS),
+    };
+  }
+  if (rest.length === 3 && !/(\/|-|to|until) ?$/.test(rest[0]))
+    unreadable(text, '2027-03-06; 2027-03-13');
+  return {
+    start: toInstant(days[0], firstTime || '00:00'),
+    end: toInstant(days[1], lastTime || '24:00'),
+  };
+}
+
+export const parseDates = (cell) =>
+  partsOf(simplified(cell), ';').map(parseRange).map(toOccurrence);
+
+function formatInstant(instant) {
+  const seconds = new Date(instant).toISOString().slice(16, 23).replace(':00.000', '');
+  return `${isoDay(dayOf(instant))} ${clockOf(instant)}${seconds}`;
+}
+
+export const formatDates = (occurrences) =>
+  occurrences
+    .map(toSpan)
+    .map(({ start, end }) => `${formatInstant(start)}/${formatInstant(end)}`)
+    .join('; ');

@@ -1,0 +1,59 @@
+import {
+  draftSchema,
+  fieldErrors,
+  publishingProblems,
+  withDefaults,
+} from '@local-experiences/domain/schemas';
+import { UserError } from '../errors.js';
+
+const withoutRepeats = (list) => [
+  ...new Map(list.map((entry) => [JSON.stringify(entry), entry])).values(),
+];
+
+/** The values of rows that are one item: their dates pooled, and otherwise the first given. */
+export function poolValues(rows) {
+  const values = {};
+  for (const row of rows.toReversed()) Object.assign(values, row.values);
+  for (const field of ['occurrences', 'repeats']) {
+    if (values[field])
+      values[field] = withoutRepeats(rows.flatMap((row) => row.values[field] ?? []));
+  }
+  return values;
+}
+
+function mergePhotos(stored, { photos, photoCredits }, defaults) {
+  const storedPhotos = stored?.photos ?? [];
+  const creditAt = (credits, at) => credits?.[credits.length === 1 ? 0 : at];
+  if (!photos?.length && !photoCredits) return storedPhotos;
+  return (photos?.length ? photos : storedPhotos).map(({ position, ...photo }, at) => ({
+    ...photo,
+    credit:
+      creditAt(photoCredits, position ?? at) ??
+      storedPhotos.find(({ storagePath }) => storagePath === photo.storagePath)?.credit ??
+      creditAt(defaults.photoCredits, at) ??
+      null,
+  }));
+}
+
+/** The item as it should be. The cells outrank what is stored, which outranks the defaults. */
+export function mergeValues(stored, values, { defaults, publish }) {
+  const kept = Object.entries(stored ?? {}).filter(
+    ([, value]) => value !== null && value.length !== 0,
+  );
+  const fields = { ...defaults, ...Object.fromEntries(kept), ...values };
+  const { data, error } = draftSchema.safeParse(fields);
+  if (error) throw new UserError(Object.values(fieldErrors(error)).join('; '));
+
+  const draft = withDefaults(data);
+  const carried = fields.status ?? 'draft';
+  const status = values.status ?? (publish && carried === 'draft' ? 'published' : carried);
+  const problems = status === 'published' ? Object.values(publishingProblems(draft)) : [];
+  if (problems.length > 0) throw new UserError(problems.join('; '));
+  return {
+    ...stored,
+    ...draft,
+    status,
+    isSample: fields.isSample ?? false,
+    photos: mergePhotos(stored, values, defaults),
+  };
+}
