@@ -6,7 +6,10 @@ import subsetFont from 'subset-font';
 const ICON_NAMES = `arrow-back basket calendar-outline call-outline chevron-down close close-circle
   cloud-offline-outline color-palette compass compass-outline diamond globe-outline happy heart
   heart-outline information-circle-outline leaf locate location location-outline moon navigate
-  options-outline restaurant search search-outline thumbs-up-outline ticket`.split(/\s+/);
+  options-outline restaurant search search-outline thumbs-up-outline ticket add albums-outline
+  alert-circle-outline arrow-down arrow-up chevron-forward create-outline ellipsis-vertical
+  eye-off-outline image-outline list map map-outline person person-outline remove reorder-three
+  share-social-outline thumbs-up trash-outline checkbox square-outline arrow-forward`.split(/\s+/);
 
 // Latin with the accents of every South African language, and punctuation.
 const LETTER_RANGES = [

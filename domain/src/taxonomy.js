@@ -16,6 +16,8 @@ export const BUDGETS = Object.keys(BUDGET_LABELS);
 
 export const STATUSES = ['draft', 'published', 'archived'];
 
+export const THEMES = ['system', 'light', 'dark'];
+
 export const PROVINCES = [
   'Eastern Cape',
   'Free State',

@@ -1,4 +1,4 @@
-/** Writes the bundled town list and the neighbours' outlines: node scripts/places/generate.js */
+/** Writes the bundled town list and the countries' outlines: node scripts/places/generate.js */
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { parse } from 'csv-parse/sync';
@@ -80,13 +80,14 @@ const NEIGHBOURS = {
   eSwatini: 'Eswatini',
 };
 const world = require('world-atlas/countries-10m.json');
+const mainlandOf = (polygons) =>
+  polygons.map(([ring]) => ring).sort((a, b) => b.length - a.length)[0];
 const outlines = feature(world, world.objects.countries)
   .features.filter(({ properties }) => NEIGHBOURS[properties.name])
   .map(({ properties, geometry }) => {
     const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
-    const [mainland] = polygons.map(([ring]) => ring).sort((a, b) => b.length - a.length);
     // Far from our border, one point in fifty keeps the shape.
-    const ring = mainland
+    const ring = mainlandOf(polygons)
       .filter(([, lat], at) => lat < -21.5 || at % 50 === 0)
       .map((point) => point.map(rounded));
     return { name: NEIGHBOURS[properties.name], ring: [...ring, ring[0]] };
@@ -96,4 +97,14 @@ write(
   'From Natural Earth, public domain.',
   'NEIGHBOURS',
   outlines,
+);
+
+const ourPolygons = feature(world, world.objects.countries).features.find(
+  ({ properties }) => properties.name === 'South Africa',
+).geometry.coordinates;
+write(
+  'outline/mainland.generated.js',
+  'From Natural Earth, public domain.',
+  'MAINLAND',
+  mainlandOf(ourPolygons).map((point) => point.map((degrees) => Number(degrees.toFixed(3)))),
 );

@@ -51,8 +51,8 @@ test.each([
 
 test('a malformed body or path shows no internals', async () => {
   const posted = await request(server.url).post('/api/v1/feed').type('json').send('{"lat":');
-  for (const { body } of [posted, await get('/experiences/%E0%A4')])
-    expect(body.error.message).toBe('Bad Request');
+  expect(posted.body.error.message).toBe('The body is not valid JSON');
+  expect((await get('/experiences/%E0%A4')).body.error.message).toBe('Bad Request');
 });
 
 test('detail has its coming dates and neighbours, until it is archived', async () => {

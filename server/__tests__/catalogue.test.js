@@ -3,6 +3,7 @@ import { BUDGETS, CATEGORIES, metresBetween } from '@local-experiences/domain';
 import { feedQuerySchema } from '@local-experiences/domain/schemas';
 import fc from 'fast-check';
 import { Catalogue } from '../src/catalogue/Catalogue.js';
+import { SYNTHETIC_NOW, syntheticCatalogue } from './support/syntheticCatalogue.js';
 
 const HOUR = 3_600_000;
 const MONDAY = Date.parse('2027-01-04T00:00+02:00');
@@ -188,4 +189,39 @@ test('search results, totals and counts equal a scan', () => {
         matches.filter((item) => item.tags.includes(tag)).length,
       );
   });
+});
+
+test('pins and clusters hold each match in the viewport once', () => {
+  const filters = {
+    ...shared,
+    q: maybe('w', 'bo kaap'),
+    tag: maybe(['hike']),
+    date: maybe('today', 'weekend'),
+    zoom: between(0, 20),
+    corners: fc.tuple(point, point),
+  };
+  forAnyCatalogue(filters, ({ catalogue, items, query, hour, now }) => {
+    const [[west, east], [south, north]] = ['lng', 'lat'].map((axis) =>
+      query.corners.map((corner) => corner[axis]).sort((a, b) => a - b),
+    );
+    const { pins, clusters } = JSON.parse(
+      catalogue.map({ ...query, bbox: [west, south, east, north] }, now),
+    );
+    const inside = scan(items, query, hour).filter(
+      ({ lat, lng }) => lat >= south && lat <= north && lng >= west && lng <= east,
+    );
+    expect(clusters.reduce((sum, { count }) => sum + count, pins.length)).toBe(inside.length);
+    expect(idsOf(inside)).toEqual(expect.arrayContaining(idsOf(pins)));
+  });
+});
+
+test('the whole country at 100,000 items is a map reply of under 30 KB', () => {
+  const { catalogue } = syntheticCatalogue(100_000);
+  for (const zoom of [4, 5, 6, 9, 18]) {
+    const reply = catalogue.map(
+      { lat: -29, lng: 25, bbox: [16, -35, 33, -22], zoom },
+      SYNTHETIC_NOW,
+    );
+    expect(Buffer.byteLength(reply)).toBeLessThan(30_000);
+  }
 });

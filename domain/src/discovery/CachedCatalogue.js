@@ -1,6 +1,7 @@
 import { ListingTable } from './ListingTable.js';
 import { findTiles } from './browse.js';
 import { findFeed } from './feed.js';
+import { findMarkers, toPin } from './markers.js';
 import { findMatches } from './search.js';
 
 /**
@@ -48,6 +49,11 @@ export class CachedCatalogue {
       suggestion,
       nextCursor: null,
     };
+  }
+
+  map(query, now) {
+    const { pinSlots, clusters } = findMarkers(this.table, query, now);
+    return { pins: pinSlots.map((slot) => toPin(this.cards[slot])), clusters };
   }
 
   browse(query, now) {

@@ -23,7 +23,7 @@ const NO_TIMETABLE = -1;
  * What discovery needs to know of each listing, in compact columns. A listing keeps one slot, its
  * row number, for the table's life.
  *
- * `slotsInCircle` gives the candidates for a question. Here that is every slot; a subclass may
+ * `slotsInCircle` and `slotsInBox` give the candidates for a question. Here that is every slot; a subclass may
  * narrow them with a spatial index, as long as it leaves out no slot that could match.
  */
 export class ListingTable {
@@ -95,6 +95,11 @@ export class ListingTable {
 
   everySlot() {
     return this.allSlots.subarray(0, this.size);
+  }
+
+  /** Given `{west, south, east, north}`. */
+  slotsInBox() {
+    return this.everySlot();
   }
 
   /** Given a Circle. */

@@ -26,6 +26,13 @@ export const plainLine = (label, maxLength) =>
 export const oneOf = (label, values) =>
   z.enum(values, `${label} must be one of: ${values.join(', ')}`);
 
+/** The length is checked first, so that an oversized list is refused without reading it. */
+export const boundedList = (label, item, maxLength) =>
+  z
+    .array(z.unknown(), `${label} must be a list`)
+    .max(maxLength, `${label} can have at most ${maxLength} entries`)
+    .pipe(z.array(item));
+
 export const uuid = z.guid('Must be a UUID').toLowerCase();
 
 const coordinate = (label, min, max) => {

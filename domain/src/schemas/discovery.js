@@ -1,45 +1,14 @@
-/** The discovery calls' fields. Each comes as query-string text, or as its JSON type in a POST. */
+/** The discovery calls' fields. */
 import * as z from 'zod';
-import { DISCOVERY_LIMITS as LIMITS } from '../limits.js';
+import { DISCOVERY_LIMITS as LIMITS, MEMBER_LIMITS } from '../limits.js';
 import { BUDGETS, CATEGORIES, TAGS } from '../taxonomy.js';
 import { parseDay } from '../time/sast.js';
 import { calendarDay, latitude, longitude, oneOf, uuid } from './common.js';
+import { between, commaList, flag, optional, toList, toNumber } from './query.js';
 
-const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const CURSOR = /^(\d{1,8})_(\d{1,10})_([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
-const FLAGS = new Map([
-  ['true', true],
-  ['false', false],
-]);
 
-const toNumber = (value) =>
-  typeof value === 'string' && DECIMAL.test(value) ? Number(value) : value;
-const toList = (value) => (typeof value === 'string' ? value.split(',') : value);
-const toFlag = (value) => FLAGS.get(value) ?? value;
-
-/** An empty or null field counts as absent. */
-const optional = (schema, convert = (value) => value) =>
-  z
-    .preprocess(
-      (value) => (value === '' || value === null ? undefined : convert(value)),
-      schema.optional(),
-    )
-    .optional();
-
-// The length is checked first, so that an oversized list is refused without reading it.
-const listOf = (label, item, maxLength) =>
-  optional(
-    z
-      .array(z.unknown(), `${label} must be a comma-separated list`)
-      .max(maxLength, `${label} can have at most ${maxLength} entries`)
-      .pipe(z.array(item)),
-    toList,
-  );
-
-const choices = (name, values) => listOf(name, oneOf(name, values), 2 * values.length);
-const flag = (name) => optional(z.boolean(`${name} must be true or false`), toFlag);
-
-const between = (schema, min, max, message) => schema(message).min(min, message).max(max, message);
+const choices = (name, values) => commaList(name, oneOf(name, values), 2 * values.length);
 
 /** The cursor for the page after a hit. */
 export const toCursor = ({ distanceM, thumbsCount, id }) => `${distanceM}_${thumbsCount}_${id}`;
@@ -64,23 +33,35 @@ const place = {
 
 const hides = {
   hideCategory: choices('hideCategory', CATEGORIES),
-  hideId: listOf('hideId', uuid, LIMITS.hiddenItems),
+  hideId: commaList('hideId', uuid, LIMITS.hiddenItems),
 };
 
-const paging = {
-  limit: optional(
-    between(z.int, 1, LIMITS.pageSize, `limit must be a whole number from 1 to ${LIMITS.pageSize}`),
-    toNumber,
+export const pageSize = optional(
+  between(z.int, 1, LIMITS.pageSize, `limit must be a whole number from 1 to ${LIMITS.pageSize}`),
+  toNumber,
+);
+const paging = { limit: pageSize, cursor: optional(cursor) };
+
+export const searchText = optional(
+  z
+    .string('q must be text')
+    .max(LIMITS.queryLength, `A search can have at most ${LIMITS.queryLength} characters`),
+);
+
+const BAD_BOX = 'bbox must be west,south,east,north in degrees';
+const degrees = z.preprocess(toNumber, z.number(BAD_BOX));
+const viewport = {
+  bbox: z.preprocess(
+    toList,
+    z
+      .tuple([degrees, degrees, degrees, degrees], BAD_BOX)
+      .refine(([west, south, east, north]) => west <= east && south <= north, BAD_BOX),
   ),
-  cursor: optional(cursor),
+  zoom: z.preprocess(toNumber, between(z.number, 0, 24, 'zoom must be a number from 0 to 24')),
 };
 
 const filters = {
-  q: optional(
-    z
-      .string('q must be text')
-      .max(LIMITS.queryLength, `A search can have at most ${LIMITS.queryLength} characters`),
-  ),
+  q: searchText,
   category: choices('category', CATEGORIES),
   budget: choices('budget', BUDGETS),
   tag: choices('tag', TAGS),
@@ -116,3 +97,11 @@ export const searchQuerySchema = z
 export const browseQuerySchema = z.object({ ...place, ...hides });
 
 export const detailQuerySchema = z.object(hides);
+
+export const mapQuerySchema = z
+  .object({ ...place, ...viewport, ...filters, ...hides })
+  .check(checkDateRange);
+
+export const cardsQuerySchema = z.object({ id: commaList('id', uuid, MEMBER_LIMITS.cardsInCall) });
+
+export const meQuerySchema = z.object({ cards: flag('cards') });

@@ -7,6 +7,7 @@ import { toTimetable } from '../time/timetable.js';
 import { closestTown } from '../towns/index.js';
 import {
   YEAR_OUT_OF_RANGE,
+  boundedList,
   calendarDay,
   latitude,
   longitude,
@@ -25,10 +26,7 @@ const unsetOr = (schema) =>
     .default(null);
 
 const listOf = (label, schema, maxLength) =>
-  z
-    .array(schema, `${label} must be a list`)
-    .max(maxLength, `${label} can have at most ${maxLength} entries`)
-    .default(() => []);
+  boundedList(label, schema, maxLength).default(() => []);
 
 /** One order for a list, so that an unchanged item compares equal. */
 const sortedBy = (keyOf) => (list) =>
@@ -47,7 +45,8 @@ export const hoursRowSchema = z.object({
 const instant = z.iso
   .datetime({ offset: true, error: 'A date must be an ISO 8601 time with its zone' })
   .startsWith('20', YEAR_OUT_OF_RANGE)
-  .transform((text) => new Date(text).toISOString());
+  .transform((text) => new Date(text).toISOString())
+  .pipe(z.iso.datetime());
 
 export const occurrenceSchema = z
   .object({ startsAt: instant, endsAt: instant })
@@ -104,7 +103,7 @@ export const draftSchema = z.object(
     province: unsetOr(oneOf('The province', PROVINCES)),
     phone: unsetOr(phoneSchema),
     website: unsetOr(websiteSchema),
-    tags: listOf('Tags', oneOf('A tag', TAGS), TAGS.length).transform((tags) => [...new Set(tags)]),
+    tags: listOf('Tags', oneOf('A tag', TAGS), TAGS.length).overwrite((tags) => [...new Set(tags)]),
     isHiddenGem: z.boolean('Hidden gem must be true or false').default(false),
     hours: listOf('Hours', hoursRowSchema, LIMITS.hoursRows).overwrite(
       sortedBy(({ weekday, opens, closes }) => `${(weekday + 6) % 7}${opens}${closes}`),

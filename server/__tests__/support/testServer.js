@@ -6,10 +6,14 @@ import { join } from 'node:path';
 import pg from 'pg';
 import { createApp } from '../../src/app.js';
 import { followCatalogue } from '../../src/catalogue/follow.js';
+import { readConfig } from '../../src/config.js';
+import { createLog } from '../../src/log.js';
 import { openDatabase } from '../../src/data/database.js';
 import { createDiskMediaStore } from '../../src/data/mediaStore.js';
 import { importRows } from '../../src/importer/importRows.js';
 import { readRows } from '../../src/importer/readRows.js';
+import { setCurator } from '../../src/services/accounts.js';
+import { callerAt, signUpAt } from './callers.js';
 
 async function createDatabase(serverUrl) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
@@ -18,21 +22,42 @@ async function createDatabase(serverUrl) {
   return Object.assign(new URL(serverUrl), { pathname: name }).href;
 }
 
-/** The real server on a new database: embedded, or on the PostgreSQL at TEST_DATABASE_URL. */
-export async function startTestServer(now) {
-  const dataDir = await mkdtemp(join(tmpdir(), 'local-experiences-'));
-  const { TEST_DATABASE_URL } = process.env;
-  const db = await openDatabase({
-    dataDir,
-    databaseUrl: TEST_DATABASE_URL && (await createDatabase(TEST_DATABASE_URL)),
-  });
+/** Settings for a new data folder and database: embedded, or on the PostgreSQL at TEST_DATABASE_URL. */
+export async function newStorage(serverUrl = process.env.TEST_DATABASE_URL) {
+  return {
+    DATA_DIR: await mkdtemp(join(tmpdir(), 'local-experiences-')),
+    DATABASE_URL: serverUrl ? await createDatabase(serverUrl) : '',
+  };
+}
+
+/** The real server, in this process, on new storage. */
+export async function startTestServer(now, moreSettings) {
+  const settings = { ...(await newStorage()), RATE_LIMIT: '0', ...moreSettings };
+  const config = readConfig(settings);
+  const { dataDir } = config;
+  const db = await openDatabase({ ...config, role: 'server' });
   const stores = { db, mediaStore: createDiskMediaStore(dataDir) };
-  const { catalogue, catchUp, stop } = await followCatalogue(db);
-  const server = createApp({ ...stores, catalogue, now }).listen(0, '127.0.0.1');
+  const logLines = [];
+  const log = createLog({ write: (line) => logLines.push(line) });
+  const { catalogue, catchUp, stop } = await followCatalogue(db, log);
+  const server = createApp({ ...stores, config, log, catalogue, catchUp, now }).listen(
+    0,
+    '127.0.0.1',
+  );
   await once(server, 'listening');
 
+  const url = `http://127.0.0.1:${server.address().port}`;
   return {
-    url: `http://127.0.0.1:${server.address().port}`,
+    url,
+    call: callerAt(url),
+    signUp: (displayName) => signUpAt(url, displayName),
+    async signUpCurator() {
+      const curator = await signUpAt(url);
+      await setCurator(db, curator.email, true);
+      return curator;
+    },
+    settings,
+    logLines,
     dataDir,
     stores,
     catalogue,

@@ -1,10 +1,12 @@
 import {
   comingDates,
   findFeed,
+  findMarkers,
   findMatches,
   findNearby,
   findTiles,
   toOccurrence,
+  toPin,
 } from '@local-experiences/domain';
 import { toCursor } from '@local-experiences/domain/schemas';
 import { SpatialTable } from './SpatialTable.js';
@@ -59,6 +61,14 @@ export class Catalogue {
       { ...summary, nextCursor: cursorAfter(nextAfter) },
       { items: this.cards(items), similar: this.cards(similar) },
     );
+  }
+
+  map(query, now) {
+    const { pinSlots, clusters } = findMarkers(this.table, query, now);
+    return JSON.stringify({
+      pins: pinSlots.map((slot) => toPin(JSON.parse(this.cardJson[slot]))),
+      clusters,
+    });
   }
 
   browse(query, now) {

@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_M, ListingTable, toRadians } from '@local-experiences/domain';
+import { EARTH_RADIUS_M, ListingTable, isInBox, toRadians } from '@local-experiences/domain';
 import KDBush from 'kdbush';
 
 // Flattened at a latitude beyond the country's, no two points seem further apart than they are.
@@ -36,29 +36,46 @@ export class SpatialTable extends ListingTable {
     this.found = new Uint32Array(this.size + MOST_UNINDEXED);
   }
 
-  holdsLargeShare(circle) {
+  /** Whether a tree walk would be slower than a scan, going by a sample of the slots. */
+  isBetterScanned(isInside) {
     let inside = 0;
     for (let sample = 0; sample < SAMPLED_SLOTS; sample++) {
-      if (circle.gapTo(Math.floor((sample * this.size) / SAMPLED_SLOTS)) <= circle.surelyInside)
-        inside++;
+      if (isInside(Math.floor((sample * this.size) / SAMPLED_SLOTS))) inside++;
     }
-    return inside > SAMPLED_SLOTS * MOST_SHARE_FOR_TREE;
+    return (
+      !this.tree?.numItems ||
+      this.unindexed.size > MOST_UNINDEXED ||
+      inside > SAMPLED_SLOTS * MOST_SHARE_FOR_TREE
+    );
+  }
+
+  /** The first `fromTree` of `found`, with each unindexed slot once. */
+  withUnindexed(fromTree) {
+    const { found, unindexed } = this;
+    if (unindexed.size === 0) return found.subarray(0, fromTree);
+    let count = 0;
+    for (let i = 0; i < fromTree; i++) if (!unindexed.has(found[i])) found[count++] = found[i];
+    for (const slot of unindexed) found[count++] = slot;
+    return found.subarray(0, count);
   }
 
   slotsInCircle(circle) {
     const { origin, reachM } = circle;
-    const { tree, found, unindexed } = this;
-    if (reachM === Infinity || unindexed.size > MOST_UNINDEXED || this.holdsLargeShare(circle))
+    if (
+      reachM === Infinity ||
+      this.isBetterScanned((slot) => circle.gapTo(slot) <= circle.surelyInside)
+    )
       return this.everySlot();
     const degrees = (reachM + 1) / METRES_PER_DEGREE;
-    let count =
-      tree.numItems && tree.withinInto(origin.lng * LNG_SCALE, origin.lat, degrees, found);
-    if (unindexed.size > 0) {
-      const fromTree = count;
-      count = 0;
-      for (let i = 0; i < fromTree; i++) if (!unindexed.has(found[i])) found[count++] = found[i];
-      for (const slot of unindexed) found[count++] = slot;
-    }
-    return found.subarray(0, count);
+    return this.withUnindexed(
+      this.tree.withinInto(origin.lng * LNG_SCALE, origin.lat, degrees, this.found),
+    );
+  }
+
+  slotsInBox(box) {
+    if (this.isBetterScanned((slot) => isInBox(this.pointAt(slot), box))) return this.everySlot();
+    const slots = this.tree.range(box.west * LNG_SCALE, box.south, box.east * LNG_SCALE, box.north);
+    this.found.set(slots);
+    return this.withUnindexed(slots.length);
   }
 }

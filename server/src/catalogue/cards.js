@@ -1,6 +1,7 @@
+import { hasEnded } from '@local-experiences/domain';
 import { photoFileName } from '../services/photos.js';
 
-const photoLinks = ({ storagePath, thumbhash }) => ({
+export const photoLinks = ({ storagePath, thumbhash }) => ({
   thumbUrl: `/media/${photoFileName(storagePath, 'thumb')}`,
   cardUrl: `/media/${photoFileName(storagePath, 'card')}`,
   fullUrl: `/media/${photoFileName(storagePath, 'full')}`,
@@ -28,4 +29,12 @@ export const toDetails = (experience) => ({
     ...photoLinks(photo),
     ...pick(photo, ['width', 'height', 'credit']),
   })),
+});
+
+/** A card with its details, for an item that someone keeps, whether or not it is still listed. */
+export const toKeptCard = (experience, now) => ({
+  ...toCard(experience),
+  ...toDetails(experience),
+  isArchived: experience.status === 'archived',
+  hasEnded: hasEnded(experience, now),
 });

@@ -1,47 +1,49 @@
+import { inBatches } from '../batches.js';
 import { readChanges, readExperiences } from '../data/experiences.js';
 import { Catalogue } from './Catalogue.js';
 
-const BATCH_SIZE = 500;
-const POLL_MS = 400;
+const POLL_MS = 300;
 
-/** Loads the catalogue and keeps it in step with the database: `{catalogue, catchUp, stop}`. */
-export async function followCatalogue(db) {
+/**
+ * Loads the catalogue and keeps it in step with the database: `{catalogue, catchUp, stop}`.
+ * `catchUp` resolves once every write before it shows, or the database has failed to answer.
+ */
+export async function followCatalogue(db, log) {
   const catalogue = new Catalogue();
   let snapshot;
-  let latestRound = Promise.resolve();
 
   async function applyChanges() {
     const changes = await readChanges(db, snapshot);
-    for (let at = 0; at < changes.ids.length; at += BATCH_SIZE) {
-      const batch = await readExperiences(db, changes.ids.slice(at, at + BATCH_SIZE));
-      for (const experience of batch) catalogue.apply(experience);
+    for (const ids of inBatches(changes.ids)) {
+      for (const experience of await readExperiences(db, ids)) catalogue.apply(experience);
     }
     catalogue.table.settle();
     snapshot = changes.snapshot;
   }
-  const catchUp = () => (latestRound = latestRound.then(applyChanges, applyChanges));
-  await catchUp();
+  await applyChanges();
 
-  let timer;
-  let isStopped = false;
   let isFailing = false;
-  async function poll() {
+  async function runRound() {
+    waitingRound = null;
     try {
-      await catchUp();
+      await applyChanges();
+      if (isFailing) log.info('The database is back');
       isFailing = false;
     } catch (error) {
-      if (!isFailing)
-        console.error(`Answering from memory until the database is back: ${error.message}`);
+      if (!isFailing) log.warn({ error }, 'Answering from memory until the database is back');
       isFailing = true;
     }
-    if (!isStopped) timer = setTimeout(poll, POLL_MS);
   }
-  timer = setTimeout(poll, POLL_MS);
 
-  async function stop() {
-    isStopped = true;
-    clearTimeout(timer);
-    await Promise.allSettled([latestRound]);
+  // Callers share the round that has not started yet, however many writes arrive.
+  let waitingRound = null;
+  let latestRound = Promise.resolve();
+  const catchUp = () => (waitingRound ??= latestRound = latestRound.then(runRound));
+
+  const timer = setInterval(catchUp, POLL_MS);
+  function stop() {
+    clearInterval(timer);
+    return latestRound;
   }
   return { catalogue, catchUp, stop };
 }

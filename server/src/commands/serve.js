@@ -1,15 +1,40 @@
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { createApp } from '../app.js';
 import { followCatalogue } from '../catalogue/follow.js';
 import { withDatabase } from '../data/database.js';
 import { countPublishedSamples, hasExperiences } from '../data/experiences.js';
 import { createDiskMediaStore } from '../data/mediaStore.js';
-import { importSamples } from '../importer/samples.js';
+import { UserError } from '../errors.js';
+import { createLog } from '../log.js';
+
+const LONGEST_STOP_MS = 20_000;
+
+async function listen(server, { port, host }) {
+  await once(server.listen(port, host), 'listening').catch(({ code, message }) => {
+    throw new UserError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop what is using it, or set PORT.`
+        : `Cannot listen on HOST ${host} and PORT ${port}: ${message}`,
+    );
+  });
+}
+
+/** Takes no more requests, and finishes those under way. */
+async function drain(server) {
+  const closed = once(server.close(), 'close');
+  const sweep = setInterval(() => server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => server.closeAllConnections(), LONGEST_STOP_MS);
+  await closed;
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
 
 async function serveFrom(db, config, { samples, samplesIfNew }) {
   const mediaStore = createDiskMediaStore(config.dataDir);
   if (samples || (samplesIfNew && !config.databaseUrl && !(await hasExperiences(db)))) {
     console.log('Loading the sample listings…');
+    const { importSamples } = await import('../importer/samples.js');
     await importSamples({ db, mediaStore });
   }
 
@@ -17,14 +42,16 @@ async function serveFrom(db, config, { samples, samplesIfNew }) {
   if (sampleCount > 0)
     console.log(`${sampleCount} sample listings are published. "samples remove" archives them.`);
 
-  const { catalogue, stop } = await followCatalogue(db);
+  const log = createLog();
+  const { catalogue, catchUp, stop } = await followCatalogue(db, log);
   try {
-    const server = createApp({ catalogue, mediaStore }).listen(config.port, config.host);
-    await once(server, 'listening');
+    const server = createServer(createApp({ config, log, db, mediaStore, catalogue, catchUp }));
+    const stopSignal = Promise.race(['SIGINT', 'SIGTERM'].map((signal) => once(process, signal)));
+    await listen(server, config);
     const host = config.host === '127.0.0.1' ? 'localhost' : config.host;
     console.log(`Serving at http://${host}:${server.address().port}`);
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.close());
-    await once(server, 'close');
+    await stopSignal;
+    await drain(server);
   } finally {
     await stop();
   }

@@ -1,6 +1,6 @@
 import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
-import { UserError } from '../errors.js';
+import { UserError, isOutage } from '../errors.js';
 import { openEmbeddedPool } from './embeddedPool.js';
 import * as dataModel from './migrations/001-data-model.js';
 import * as accounts from './migrations/002-accounts.js';
@@ -19,11 +19,6 @@ function openServerPool({ databaseUrl, role }) {
   const ignore = () => {};
   return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 }
-
-/** Whether an error means that the database cannot be reached just now. */
-export const isOutage = (error) =>
-  /^(ECONN|ETIMEDOUT|EPIPE|EHOST|ENET|ENOTFOUND|EAI_|08|57P|53300)/.test(error.code) ||
-  /^(Connection terminated|timeout exceeded|Client has encountered)/.test(error.message);
 
 async function migrate(db) {
   const provider = { getMigrations: async () => MIGRATIONS };

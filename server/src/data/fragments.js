@@ -10,7 +10,7 @@ export const isAmong = (column, ids) => sql`${sql.ref(column)} = any(${uuidArray
 
 /** JSON text of a list of rows, as a table with the columns of `table`. */
 export const recordsFromJson = (table, json) =>
-  sql`json_populate_recordset(null::${sql.table(table)}, ${json}::text::json)`.as('given');
+  sql`json_populate_recordset(null::${sql.table(table)}, ${json}::text::json)`;
 
 /** Objects as a table, in one parameter. */
 export function asRecords(table, fields, objects) {
@@ -18,5 +18,9 @@ export function asRecords(table, fields, objects) {
   const rows = objects.map((object) =>
     Object.fromEntries(names.map(([field, column]) => [column, object[field]])),
   );
-  return recordsFromJson(table, JSON.stringify(rows));
+  return recordsFromJson(table, JSON.stringify(rows)).as('given');
 }
+
+/** A table of `id` and `place`, from 1, for those of `ids` that are published or archived since. */
+export const releasedInOrder = (ids) =>
+  sql`unnest(${uuidArray(ids)}) with ordinality as given (id, place) join experiences using (id) where was_published`;

@@ -1,11 +1,17 @@
-import { BUDGET_LABELS, STATUSES, TAG_LABELS } from '@local-experiences/domain';
+import {
+  BUDGET_LABELS,
+  STATUSES,
+  TAG_LABELS,
+  parseDegrees,
+  parseRand,
+} from '@local-experiences/domain';
 import { draftSchema, plainText, uuid } from '@local-experiences/domain/schemas';
 import { UserError } from '../errors.js';
 import { escapeFormula, partsOf, unescapeFormula } from './cellText.js';
 import { formatDates, parseDates } from './datesColumn.js';
 import { formatHours, parseHours } from './hoursColumn.js';
 import { formatRepeats, parseRepeats } from './repeatsColumn.js';
-import { choice, keyOf, toCents, toDegrees, toFlag, toPhone } from './valueReaders.js';
+import { choice, keyOf, toFlag, toPhone } from './valueReaders.js';
 
 const LONGEST_CELL = 30_000;
 const NO_VALUE = /^(n\/a|#n\/a|null|-)$/i;
@@ -33,8 +39,8 @@ const toProvince = choice({
 const toTag = choice(TAG_LABELS);
 const creditSchema = plainText('A credit', 300);
 
-const price = (field, also) => ({ field, also, read: toCents, write: (cents) => cents / 100 });
-const degrees = (also) => ({ also, read: toDegrees, write: Number, isVital: true });
+const price = (field, also) => ({ field, also, read: parseRand, write: (cents) => cents / 100 });
+const degrees = (also) => ({ also, read: parseDegrees, write: Number, isVital: true });
 const flag = (field) => ({ field, read: toFlag, write: (isOn) => (isOn ? 'yes' : 'no') });
 const list = (values) => values.join(';');
 

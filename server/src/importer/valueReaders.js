@@ -17,31 +17,6 @@ export function choice(namesByValue) {
   };
 }
 
-function toDecimal(text) {
-  const plain = text.replace(',', '.').replace(/^[−–]/, '-');
-  if (!/^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain)) throw new Error(`"${text}" is not a number`);
-  return Number(plain);
-}
-
-/** "-33,93", "33.93° S" or "33°55'48"S". */
-export function toDegrees(text) {
-  const [, degrees, minutes = '0', seconds = '0', side] =
-    /^([\d.,]+) ?[°º]? ?(?:([\d.,]+) ?['′’] ?)?(?:([\d.,]+) ?(?:["″”]|'') ?)?([NSEW])$/i.exec(
-      text,
-    ) ?? [];
-  if (!side) return toDecimal(text.replace(/°$/, ''));
-  const size = toDecimal(degrees) + toDecimal(minutes) / 60 + toDecimal(seconds) / 3600;
-  return /[SW]/i.test(side) ? -size : size;
-}
-
-export function toCents(text) {
-  if (/^free$/i.test(text)) return 0;
-  // With both marks, as in 1,250.50, the first can only group thousands.
-  const plain = text.replace(/^(R|ZAR)|\s/gi, '').replace(/[.,](?=\d{3}[.,]\d\d$)/, '');
-  if (/[.,]\d{3}/.test(plain)) throw new Error(`"${text}" is ambiguous; write it like 1250,50`);
-  return Math.round(toDecimal(plain) * 100);
-}
-
 const yesOrNo = choice({ yes: ['y', 'true', '1', 'ja', 'x'], no: ['n', 'false', '0', 'nee'] });
 export const toFlag = (text) => yesOrNo(text) === 'yes';
 

@@ -1,35 +1,68 @@
 import {
   browseQuerySchema,
+  cardsQuerySchema,
   detailQuerySchema,
   feedQuerySchema,
+  mapQuerySchema,
   searchQuerySchema,
 } from '@local-experiences/domain/schemas';
-import express from 'express';
-import { notFound, parseOrRefuse } from '../errors.js';
+import { noSuchExperience } from '../errors.js';
+import { readCards } from '../services/library.js';
 
-export function discoveryRoutes({ catalogue, now }) {
-  const router = express.Router();
-
-  /** Each call is a GET, or a POST of the same fields when hides would make the URL long. */
-  function answer(path, schema, toJson) {
-    const handle = (req, res) => {
-      const json = toJson(parseOrRefuse(schema, req.body ?? req.query), req.params);
-      res.setHeader('Content-Type', 'application/json; charset=utf-8');
-      res.end(json);
-    };
-    router
-      .route(path)
-      .get(handle)
-      .post(express.json({ limit: '256kb' }), handle);
-  }
-
-  answer('/feed', feedQuerySchema, (query) => catalogue.feed(query, now()));
-  answer('/experiences', searchQuerySchema, (query) => catalogue.search(query, now()));
-  answer('/browse', browseQuerySchema, (query) => catalogue.browse(query, now()));
-  answer('/experiences/:id', detailQuerySchema, (hides, { id }) => {
-    const json = catalogue.detail(id.toLowerCase(), hides, now());
-    if (!json) throw notFound('This experience is no longer available');
-    return json;
-  });
-  return router;
+function readDetail({ input, req }, { catalogue, now }) {
+  const json = catalogue.detail(req.params.id.toLowerCase(), input, now());
+  if (!json) throw noSuchExperience();
+  return json;
 }
+
+const LOOK_UPS = [
+  {
+    path: '/feed',
+    summary: 'The nearest items, and on the first page the three rails',
+    schema: feedQuerySchema,
+    handle: ({ input }, { catalogue, now }) => catalogue.feed(input, now()),
+  },
+  {
+    path: '/experiences',
+    summary: 'Search by name and filters, with counts',
+    schema: searchQuerySchema,
+    handle: ({ input }, { catalogue, now }) => catalogue.search(input, now()),
+  },
+  {
+    path: '/map',
+    summary: 'Every match in a viewport, as pins and clusters',
+    schema: mapQuerySchema,
+    handle: ({ input }, { catalogue, now }) => catalogue.map(input, now()),
+  },
+  {
+    path: '/browse',
+    summary: 'A count and photo for each category',
+    schema: browseQuerySchema,
+    handle: ({ input }, { catalogue, now }) => catalogue.browse(input, now()),
+  },
+  {
+    path: '/experiences/:id',
+    summary: 'One experience, with what is nearby',
+    schema: detailQuerySchema,
+    handle: readDetail,
+  },
+  {
+    path: '/cards',
+    summary: 'Cards with details for these ids, archived and ended ones flagged',
+    schema: cardsQuerySchema,
+    handle: async ({ input }, { db, now }) => ({
+      cards: await readCards(db, input.id ?? [], now()),
+    }),
+  },
+];
+
+/** Each look-up is a GET, or a POST of the same fields when they would make the URL long. */
+export const DISCOVERY_CALLS = [
+  ...['get', 'post'].flatMap((method) => LOOK_UPS.map((call) => ({ ...call, method }))),
+  {
+    method: 'get',
+    path: '/health',
+    summary: '200 once the catalogue is being served',
+    handle: () => ({ status: 'ok' }),
+  },
+].map((call) => ({ ...call, access: 'discovery' }));

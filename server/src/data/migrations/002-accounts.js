@@ -7,7 +7,8 @@ const STATEMENTS = [
     token_hash text primary key, user_id ${MEMBER}, created_at timestamptz(3) not null default now())`,
   'create table attempts (key text primary key, count integer not null, expires_at timestamptz not null)',
   `create table applied_changes (
-    user_id ${MEMBER}, device_id uuid, sequence integer not null, primary key (user_id, device_id))`,
+    user_id ${MEMBER}, source_id uuid, sequence integer not null,
+    created_at timestamptz(3) not null default now(), primary key (user_id, source_id))`,
   'create table deleted_collections (id uuid primary key)',
   'create index on sessions (user_id)',
   'create index on attempts (expires_at)',
