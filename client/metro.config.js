@@ -1,7 +1,7 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+module.exports = withNativeWind(getSentryExpoConfig(__dirname, { includeWebReplay: false }), {
   input: './src/theme/global.css',
   inlineRem: 16,
   disableTypeScriptGeneration: true,

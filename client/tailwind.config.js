@@ -10,6 +10,8 @@ module.exports = {
         ...fixed,
         ...Object.fromEntries(Object.keys(light).map((name) => [name, `var(--${name})`])),
       },
+      keyframes: { 'slide-up': { from: { transform: 'translateY(100%)' } } },
+      animation: { 'slide-up': 'slide-up 200ms ease-out' },
       fontFamily: { regular: 'InterRegular', medium: 'InterSemiBold', heavy: 'InterBold' },
     },
   },

@@ -1,1 +1,1 @@
-export default { transform: {}, testTimeout: 120_000 };
+export default { transform: {}, testTimeout: 120_000, maxWorkers: 2 };

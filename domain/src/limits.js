@@ -22,6 +22,9 @@ export const EXPERIENCE_LIMITS = {
   photoBytes: 20_000_000,
 };
 
+export const PHOTO_TOO_LARGE = `A photo can be at most ${EXPERIENCE_LIMITS.photoBytes / 1e6} MB`;
+export const TOO_MANY_PHOTOS = `An experience can have at most ${EXPERIENCE_LIMITS.photos} photos`;
+
 export const MEMBER_LIMITS = {
   email: 254,
   passwordMin: 8,

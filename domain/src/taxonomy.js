@@ -14,7 +14,8 @@ export const CATEGORIES = Object.keys(CATEGORY_LABELS);
 export const BUDGET_LABELS = { free: 'Free', R: 'R', RR: 'RR', RRR: 'RRR' };
 export const BUDGETS = Object.keys(BUDGET_LABELS);
 
-export const STATUSES = ['draft', 'published', 'archived'];
+export const STATUS_LABELS = { draft: 'Draft', published: 'Published', archived: 'Archived' };
+export const STATUSES = Object.keys(STATUS_LABELS);
 
 export const THEMES = ['system', 'light', 'dark'];
 
@@ -78,7 +79,8 @@ export const TAG_LABELS = {
 export const TAGS = Object.keys(TAG_LABELS);
 
 /** Tags that say whom an experience suits, rather than what it is. */
-export const AUDIENCE_TAGS = ['date', 'kids', 'rainy-day', 'dogs', 'wheelchair'];
+export const OCCASION_TAGS = ['date', 'kids', 'rainy-day'];
+export const AUDIENCE_TAGS = [...OCCASION_TAGS, 'dogs', 'wheelchair'];
 
 /** The tags offered when browsing a category. Any experience may carry any tag. */
 export const CATEGORY_TAGS = {

@@ -3,21 +3,31 @@ import { Pressable, Text } from 'react-native';
 import Icon from './Icon';
 
 const VARIANTS = {
-  filled: { box: 'bg-brand px-4', text: 'text-white', tone: 'white' },
+  filled: { box: 'border border-brand bg-brand px-4', text: 'text-white', tone: 'white' },
   outlined: { box: 'border border-accent px-4', text: 'text-accent', tone: 'accent' },
   inverse: { box: 'bg-white px-8', text: 'text-brand', tone: 'brand' },
   plain: { box: '', text: 'text-accent', tone: 'accent' },
   link: { box: '', text: 'text-white underline', tone: 'white' },
 };
 
-export default function Button({ label, icon, variant = 'filled', className = '', onPress }) {
+/** `name` is what a screen reader says, when the label alone is not enough. */
+export default function Button({
+  label,
+  name = label,
+  icon,
+  variant = 'filled',
+  isBusy,
+  className = '',
+  onPress,
+}) {
   const { box, text, tone } = VARIANTS[variant];
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={name}
+      disabled={isBusy}
       onPress={onPress}
-      className={`min-h-11 flex-row items-center justify-center gap-1.5 rounded-xl active:opacity-70 ${box} ${className}`}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-xl active:opacity-70 ${box} ${isBusy ? 'opacity-60' : ''} ${className}`}
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}
       <Text className={`shrink font-medium text-sm ${text}`}>{label}</Text>
@@ -27,6 +37,8 @@ export default function Button({ label, icon, variant = 'filled', className = ''
 
 Button.propTypes = {
   label: PropTypes.string.isRequired,
+  name: PropTypes.string,
+  isBusy: PropTypes.bool,
   icon: PropTypes.string,
   variant: PropTypes.string,
   className: PropTypes.string,

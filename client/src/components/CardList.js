@@ -1,24 +1,33 @@
 import { FlashList } from '@shopify/flash-list';
 import PropTypes from 'prop-types';
-import { useCallback } from 'react';
-import ExperienceCard from './ExperienceCard';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { idOf, isGone } from '../utils/cards';
 import { clockShape } from '../utils/shapes';
+import CardRow from './CardRow';
+import ExperienceCard from './ExperienceCard';
+import HeartButton from './HeartButton';
 
-const idOf = (card) => card.id;
 const FROM_THE_TOP = { disabled: true };
 
-export default function CardList({
-  cards,
-  clock,
-  header,
-  empty,
-  isRefreshing,
-  onRefresh,
-  onEndReached,
-  onOpen,
-}) {
+/** A saved item that is over, or not fetched yet, shows as a row. `onRefresh` returns a promise. */
+export default function CardList({ cards, clock, header, empty, onRefresh, onEndReached, onOpen }) {
+  const [isRefreshing, setRefreshing] = useState(false);
+  const handleRefresh = () => {
+    setRefreshing(true);
+    onRefresh().finally(() => setRefreshing(false));
+  };
   const renderCard = useCallback(
-    ({ item }) => <ExperienceCard card={item} clock={clock} onOpen={onOpen} />,
+    ({ item: card }) =>
+      card.isMissing || isGone(card, clock.now) ? (
+        <View className="mb-3">
+          <CardRow card={card} clock={clock} onOpen={onOpen}>
+            <HeartButton card={card} className="mr-3" />
+          </CardRow>
+        </View>
+      ) : (
+        <ExperienceCard card={card} clock={clock} onOpen={onOpen} />
+      ),
     [clock, onOpen],
   );
   return (
@@ -29,7 +38,7 @@ export default function CardList({
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       refreshing={isRefreshing}
-      onRefresh={onRefresh}
+      onRefresh={onRefresh && handleRefresh}
       onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={FROM_THE_TOP}
@@ -43,7 +52,6 @@ CardList.propTypes = {
   clock: clockShape.isRequired,
   header: PropTypes.node,
   empty: PropTypes.node,
-  isRefreshing: PropTypes.bool,
   onRefresh: PropTypes.func,
   onEndReached: PropTypes.func,
   onOpen: PropTypes.func.isRequired,

@@ -1,17 +1,15 @@
 import { DISCOVERY_LIMITS, isoDay, parseDay } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import DayField from './DayField';
-
-const LABEL = 'font-medium text-[13px] uppercase text-muted';
+import Field from './Field';
 
 /** Both days lie within the coming year and in order, so the range is always one the API takes. */
 export default function DateRange({ from, to, today, onChange }) {
   const max = isoDay(parseDay(today) + DISCOVERY_LIMITS.rangeDays - 1);
   return (
     <View className="flex-row flex-wrap gap-3 px-4 pt-2">
-      <View className="grow gap-1">
-        <Text className={LABEL}>First day</Text>
+      <Field label="First day" className="grow">
         <DayField
           label="First day"
           day={from}
@@ -19,9 +17,8 @@ export default function DateRange({ from, to, today, onChange }) {
           max={max}
           onChange={(day) => onChange({ from: day, to: day > to ? day : to })}
         />
-      </View>
-      <View className="grow gap-1">
-        <Text className={LABEL}>Last day</Text>
+      </Field>
+      <Field label="Last day" className="grow">
         <DayField
           label="Last day"
           day={to}
@@ -29,7 +26,7 @@ export default function DateRange({ from, to, today, onChange }) {
           max={max}
           onChange={(day) => onChange({ to: day })}
         />
-      </View>
+      </Field>
     </View>
   );
 }

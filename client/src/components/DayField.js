@@ -18,15 +18,16 @@ export default function DayField({ label, day, min, max, onChange }) {
       <Button
         variant="outlined"
         icon="calendar-outline"
-        label={dayLabel(day)}
+        label={`${dayLabel(day)} ${day.slice(0, 4)}`}
+        name={`${label}: ${dayLabel(day)}`}
         onPress={() => setOpen(true)}
       />
       {isOpen && (
         <DateTimePicker
           accessibilityLabel={label}
           value={noonOn(day)}
-          minimumDate={noonOn(min)}
-          maximumDate={noonOn(max)}
+          minimumDate={min && noonOn(min)}
+          maximumDate={max && noonOn(max)}
           timeZoneName="Africa/Johannesburg"
           onValueChange={handleChange}
           onDismiss={() => setOpen(false)}
@@ -39,7 +40,7 @@ export default function DayField({ label, day, min, max, onChange }) {
 DayField.propTypes = {
   label: PropTypes.string.isRequired,
   day: PropTypes.string.isRequired,
-  min: PropTypes.string.isRequired,
-  max: PropTypes.string.isRequired,
+  min: PropTypes.string,
+  max: PropTypes.string,
   onChange: PropTypes.func.isRequired,
 };

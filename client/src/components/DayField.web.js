@@ -1,21 +1,23 @@
-import { useColorScheme } from 'react-native';
 import PropTypes from 'prop-types';
+import { useState } from 'react';
 
-/** Uncontrolled, as a half-typed day is out of range and must not be reset under the typist. */
-export default function DayField({ label, day, min, max, onChange }) {
-  const handleChange = ({ target }) =>
-    target.value && target.validity.valid && onChange(target.value);
+/** What is being typed is held apart, as a half-typed day is out of range and must not be reset under the typist. */
+export default function DayField({ label, day, min = '2000-01-01', max = '2099-12-31', onChange }) {
+  const [typed, setTyped] = useState(null);
+  function handleChange({ target }) {
+    const isWhole = target.value && target.validity.valid;
+    setTyped(isWhole ? null : target.value);
+    if (isWhole) onChange(target.value);
+  }
   return (
     <input
-      key={min}
       type="date"
       aria-label={label}
-      defaultValue={day}
+      value={typed ?? day}
       min={min}
       max={max}
       onChange={handleChange}
-      onBlur={({ target }) => (target.value = day)}
-      style={{ colorScheme: useColorScheme() }}
+      onBlur={() => setTyped(null)}
       className="h-11 rounded-[10px] border border-muted bg-card px-2 font-regular text-sm text-ink"
     />
   );
@@ -24,7 +26,7 @@ export default function DayField({ label, day, min, max, onChange }) {
 DayField.propTypes = {
   label: PropTypes.string.isRequired,
   day: PropTypes.string.isRequired,
-  min: PropTypes.string.isRequired,
-  max: PropTypes.string.isRequired,
+  min: PropTypes.string,
+  max: PropTypes.string,
   onChange: PropTypes.func.isRequired,
 };

@@ -1,12 +1,14 @@
 import { BUDGET_LABELS, formatDistance } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
 import { Pressable, View } from 'react-native';
+import { openCardMenu } from '../stores/cardMenuStore';
+import { cardShape, clockShape } from '../utils/shapes';
 import CardMarks from './CardMarks';
 import HeartButton from './HeartButton';
 import Photo from './Photo';
 import PhotoCaption from './PhotoCaption';
 import StatusRow from './StatusRow';
-import { cardShape, clockShape } from '../utils/shapes';
+import ThumbsCount from './ThumbsCount';
 
 export default function ExperienceCard({ card, clock, onOpen }) {
   return (
@@ -14,7 +16,12 @@ export default function ExperienceCard({ card, clock, onOpen }) {
       testID="card"
       className="mx-4 mb-3 overflow-hidden rounded-2xl border border-line bg-card"
     >
-      <Pressable role="link" onPress={() => onOpen(card)} className="active:opacity-80">
+      <Pressable
+        role="link"
+        onPress={() => onOpen(card)}
+        onLongPress={() => openCardMenu(card)}
+        className="active:opacity-80"
+      >
         <View>
           <Photo photo={card.photo} size="cardUrl" category={card.category} ratio={16 / 9} />
           <PhotoCaption title={card.title} note={formatDistance(card.distanceM)} />
@@ -23,7 +30,9 @@ export default function ExperienceCard({ card, clock, onOpen }) {
           </View>
         </View>
         <View className="p-3">
-          <StatusRow card={card} clock={clock} price={BUDGET_LABELS[card.budget]} />
+          <StatusRow card={card} clock={clock} price={BUDGET_LABELS[card.budget]}>
+            <ThumbsCount card={card} />
+          </StatusRow>
         </View>
       </Pressable>
       <HeartButton card={card} className="absolute right-2.5 top-2.5" />

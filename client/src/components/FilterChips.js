@@ -11,7 +11,7 @@ const QUICK_OPTIONS = [
 ];
 
 /** The filters that are on, then one-tap ones, among them the tags of a single chosen category. */
-export default function FilterChips({ filters, onChange, onOpenSheet }) {
+export default function FilterChips({ filters, onChange, onOpenSheet, children }) {
   const categoryTags = filters.category?.length === 1 ? CATEGORY_TAGS[filters.category[0]] : [];
   const tagOptions = [...categoryTags, ...AUDIENCE_TAGS].map((tag) => [
     'tag',
@@ -24,6 +24,7 @@ export default function FilterChips({ filters, onChange, onOpenSheet }) {
   return (
     <PillRow>
       <Pill icon="options-outline" label="Filters" onPress={onOpenSheet} />
+      {children}
       {[...activeOptions(filters), ...offered].map(([field, value, label]) => {
         const isChosen = isOn(filters, field, value);
         return (
@@ -43,5 +44,6 @@ export default function FilterChips({ filters, onChange, onOpenSheet }) {
 FilterChips.propTypes = {
   filters: PropTypes.object.isRequired,
   onChange: PropTypes.func.isRequired,
+  children: PropTypes.node,
   onOpenSheet: PropTypes.func.isRequired,
 };

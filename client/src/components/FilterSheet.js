@@ -1,12 +1,13 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
+import { counted } from '../utils/cards';
+import { ANY_DATE, DATE_LABELS, LIST_LABELS, isOn, toggled } from '../utils/filters';
 import Button from './Button';
 import DateRange from './DateRange';
 import DistanceSlider from './DistanceSlider';
 import Pill from './Pill';
 import PillGroup from './PillGroup';
 import Sheet from './Sheet';
-import { ANY_DATE, DATE_LABELS, LIST_LABELS, isOn, toggled } from '../utils/filters';
 
 const withCount = (label, count) => (count === undefined ? label : `${label} (${count})`);
 
@@ -29,9 +30,7 @@ export default function FilterSheet({ isOpen, filters, results, today, onChange,
       <Button variant="outlined" label="Clear filters" onPress={() => onChange({})} />
       <Button
         className="flex-1"
-        label={
-          results ? `Show ${results.total} result${results.total === 1 ? '' : 's'}` : 'Show results'
-        }
+        label={results ? `Show ${counted(results.total, 'result')}` : 'Show results'}
         onPress={onClose}
       />
     </View>

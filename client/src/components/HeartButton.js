@@ -1,11 +1,11 @@
 import PropTypes from 'prop-types';
-import IconButton from './IconButton';
-import useHeart from '../hooks/useHeart';
+import useMark from '../hooks/useMark';
 import { cardShape } from '../utils/shapes';
+import IconButton from './IconButton';
 
 /** Reads its own heart, so that a tap redraws nothing else. */
 export default function HeartButton({ card, className = '' }) {
-  const { isSaved, toggle } = useHeart(card.id);
+  const { isOn: isSaved, toggle } = useMark('saves', card);
   return (
     <IconButton
       icon={isSaved ? 'heart' : 'heart-outline'}

@@ -4,7 +4,7 @@ import Button from './Button';
 import EmptyState from './EmptyState';
 
 /** Skeleton cards while a reply is awaited, or a way to try again when it failed. */
-export default function Pending({ hasFailed, onRetry }) {
+export default function Pending({ cards = 3, hasFailed, onRetry }) {
   if (hasFailed) {
     return (
       <EmptyState
@@ -18,11 +18,15 @@ export default function Pending({ hasFailed, onRetry }) {
   }
   return (
     <View role="progressbar" aria-label="Loading" className="gap-3 p-4">
-      {[1, 2, 3].map((key) => (
+      {Array.from({ length: cards }, (_, key) => (
         <View key={key} className="h-60 rounded-2xl bg-line" />
       ))}
     </View>
   );
 }
 
-Pending.propTypes = { hasFailed: PropTypes.bool, onRetry: PropTypes.func.isRequired };
+Pending.propTypes = {
+  cards: PropTypes.number,
+  hasFailed: PropTypes.bool,
+  onRetry: PropTypes.func.isRequired,
+};

@@ -2,12 +2,12 @@ import PropTypes from 'prop-types';
 import { Pressable, Text, View } from 'react-native';
 import Icon from './Icon';
 
-export default function Pill({ label, icon, isChosen, onPress }) {
+export default function Pill({ label, name = label, icon, isChosen, onPress }) {
   return (
     <Pressable
       role={isChosen === undefined ? 'button' : 'checkbox'}
       aria-checked={isChosen}
-      aria-label={label}
+      aria-label={name}
       onPress={onPress}
       className="min-h-11 justify-center active:opacity-70"
     >
@@ -25,6 +25,7 @@ export default function Pill({ label, icon, isChosen, onPress }) {
 
 Pill.propTypes = {
   label: PropTypes.string.isRequired,
+  name: PropTypes.string,
   icon: PropTypes.string,
   isChosen: PropTypes.bool,
   onPress: PropTypes.func.isRequired,

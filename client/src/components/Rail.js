@@ -1,17 +1,21 @@
 import { hasEnded } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { COLUMN_WIDTH } from '../theme/layout';
+import { clockShape } from '../utils/shapes';
 import Button from './Button';
 import RailCard from './RailCard';
 import SectionTitle from './SectionTitle';
-import { clockShape } from '../utils/shapes';
 
-const CARDS_AT_FIRST = 4;
+const CARD_AND_GAP_WIDTH = 166;
 
-/** Cards past the first few are drawn, and their photos fetched, only once the rail is scrolled. */
+/** Cards out of view are drawn, and their photos fetched, only once the rail is scrolled. */
 export default function Rail({ title, cards, clock, dateWindow, onOpen, onSeeAll }) {
   const [isScrolled, setScrolled] = useState(false);
+  const inView = Math.ceil(
+    Math.min(useWindowDimensions().width, COLUMN_WIDTH) / CARD_AND_GAP_WIDTH,
+  );
   const current = cards.filter((card) => !hasEnded(card, clock.now));
   if (current.length === 0) return null;
   return (
@@ -26,7 +30,7 @@ export default function Rail({ title, cards, clock, dateWindow, onOpen, onSeeAll
         onScroll={() => setScrolled(true)}
         contentContainerClassName="gap-2.5 px-4"
       >
-        {current.slice(0, isScrolled ? undefined : CARDS_AT_FIRST).map((card) => (
+        {current.slice(0, isScrolled ? undefined : inView).map((card) => (
           <RailCard
             key={card.id}
             card={card}

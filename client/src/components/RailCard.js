@@ -7,11 +7,12 @@ import {
 } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
 import { Pressable, Text, View } from 'react-native';
+import { openCardMenu } from '../stores/cardMenuStore';
+import { cardShape, clockShape } from '../utils/shapes';
 import DateBadge from './DateBadge';
-import Icon from './Icon';
 import Photo from './Photo';
 import SampleMark from './SampleMark';
-import { cardShape, clockShape } from '../utils/shapes';
+import ThumbsCount from './ThumbsCount';
 
 /** With a `dateWindow`, only a date inside it is shown. */
 export default function RailCard({ card, clock, dateWindow, onOpen }) {
@@ -20,7 +21,12 @@ export default function RailCard({ card, clock, dateWindow, onOpen }) {
   const date = next && next.start < (dateWindow?.to ?? Infinity) ? next : null;
   const note = date ? formatDateTimes(date, clock.now, clock) : BUDGET_LABELS[card.budget];
   return (
-    <Pressable role="link" onPress={() => onOpen(card)} className="w-[156px] active:opacity-80">
+    <Pressable
+      role="link"
+      onPress={() => onOpen(card)}
+      onLongPress={() => openCardMenu(card)}
+      className="w-[156px] active:opacity-80"
+    >
       <View className="overflow-hidden rounded-[14px]">
         <Photo photo={card.photo} size="thumbUrl" category={card.category} ratio={3 / 2} />
         {date && (
@@ -38,10 +44,12 @@ export default function RailCard({ card, clock, dateWindow, onOpen }) {
       <Text numberOfLines={1} className="mt-1.5 font-medium text-sm text-ink">
         {card.title}
       </Text>
-      <Text numberOfLines={1} className="font-regular text-xs text-muted">
-        {formatDistance(card.distanceM)} · <Icon name="thumbs-up-outline" size={11} tone="muted" />{' '}
-        {card.thumbsCount} · {note}
-      </Text>
+      <View className="flex-row items-center gap-1.5">
+        <Text numberOfLines={1} className="flex-1 font-regular text-xs text-muted">
+          {formatDistance(card.distanceM)} · {note}
+        </Text>
+        <ThumbsCount card={card} />
+      </View>
     </Pressable>
   );
 }

@@ -1,61 +1,60 @@
-import { CachedCatalogue, hasEnded } from '@local-experiences/domain';
-import {
-  keepPreviousData,
-  onlineManager,
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
-import { useMemo, useSyncExternalStore } from 'react';
+import { CachedCatalogue, HOUR_MS, MINUTE_MS, hasEnded } from '@local-experiences/domain';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { fetchFromApi } from '../services/api';
+import { cachedCards } from '../services/cachedCards';
+import { useKeptCardStore } from '../stores/keptCardStore';
+import { currentLibrary } from '../stores/libraryStore';
+import useHides, { toHides } from './useHides';
+import useIsOffline from './useIsOffline';
 
-const subscribeToNetwork = (listener) => onlineManager.subscribe(listener);
 const uniqueById = (cards) => [...new Map(cards.map((card) => [card.id, card])).values()];
 
-function useIsOffline({ failureReason, error }) {
-  const isOnline = useSyncExternalStore(subscribeToNetwork, () => onlineManager.isOnline());
-  const failure = failureReason ?? error;
-  return !isOnline || Boolean(failure && !failure.status);
+// Hides are left out of a query's key, so that changing them refreshes a list in place.
+const fetchWithHides = (path, fields) =>
+  fetchFromApi(path, { ...fields, ...toHides(currentLibrary()) });
+
+/** A reply worked out from the cards at hand, by the server's rules; undefined with none. */
+function answerOffline(call, query, now) {
+  const cards = uniqueById(cachedCards());
+  return cards.length > 0 ? new CachedCatalogue(cards)[call](query, now) : undefined;
 }
 
-const cachedCards = (queryClient) =>
-  queryClient
-    .getQueriesData({ predicate: ({ state }) => state.data?.pages })
-    .flatMap(([, { pages }]) => pages)
-    .flatMap((page) => [page.items, ...Object.values(page.rails ?? {})].flat());
-
-/**
- * A paged call. Offline with no stored reply, it answers from every card at hand, by the server's rules.
- * `call` is the CachedCatalogue's method for the path.
- */
+/** A paged call. `call` is the CachedCatalogue's method for the path. */
 function usePages(path, call, query, now, options) {
-  const queryClient = useQueryClient();
   const result = useInfiniteQuery({
     queryKey: [path, query],
-    queryFn: ({ pageParam }) => fetchFromApi(path, { ...query, cursor: pageParam }),
+    queryFn: ({ pageParam }) => fetchWithHides(path, { ...query, cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     ...options,
   });
   const isOffline = useIsOffline(result);
+  const { hides, isShown } = useHides();
   const { data, isPlaceholderData, hasNextPage, isFetching } = result;
-  const needsCache = isOffline && (!data || isPlaceholderData);
+  const needsCache =
+    isOffline && options?.enabled !== false && (!data || isPlaceholderData || call === 'search');
 
   const shown = useMemo(() => {
-    const cards = needsCache ? cachedCards(queryClient) : [];
-    const pages =
-      cards.length > 0 ? [new CachedCatalogue(cards)[call](query, now)] : (data?.pages ?? []);
-    const items = uniqueById(pages.flatMap((page) => page.items)).filter(
-      (card) => !hasEnded(card, now),
-    );
-    return { firstPage: pages[0], items };
-  }, [needsCache, queryClient, call, query, now, data]);
+    const offlinePage = needsCache && answerOffline(call, { ...query, ...hides }, now);
+    const pages = offlinePage ? [offlinePage] : (data?.pages ?? []);
+    const current = (cards = []) => cards.filter((card) => isShown(card) && !hasEnded(card, now));
+    const [first] = pages;
+    const rails = Object.entries(first?.rails ?? {}).map(([name, cards]) => [name, current(cards)]);
+    return {
+      firstPage: first && {
+        ...first,
+        rails: Object.fromEntries(rails),
+        similar: current(first.similar),
+      },
+      items: current(uniqueById(pages.flatMap((page) => page.items))),
+    };
+  }, [needsCache, call, query, hides, isShown, now, data]);
 
   return {
     ...shown,
     isOffline,
     hasFailed: !shown.firstPage && (isOffline || result.isError),
-    isRefreshing: result.isRefetching && !isOffline && !isPlaceholderData,
     refresh: result.refetch,
     loadMore: () => hasNextPage && !isFetching && result.fetchNextPage(),
   };
@@ -66,26 +65,55 @@ export const useFeed = (query, now) => usePages('/feed', 'feed', query, now);
 
 /** `query` must be memoised. Old results stay until new ones arrive. */
 export const useSearch = (query, now, enabled) =>
-  usePages('/experiences', 'search', query, now, { enabled, placeholderData: keepPreviousData });
+  usePages('/experiences', 'search', query, now, {
+    enabled,
+    placeholderData: keepPreviousData,
+    gcTime: HOUR_MS,
+  });
 
-export function useTiles(query) {
-  return useQuery({ queryKey: ['/browse', query], queryFn: () => fetchFromApi('/browse', query) })
-    .data?.tiles;
+/** A call with one reply. Offline, the cards at hand answer it. `query` must be memoised. */
+function useReply(path, call, query, now, options) {
+  const result = useQuery({
+    queryKey: [path, query],
+    queryFn: () => fetchWithHides(path, query),
+    ...options,
+  });
+  const isOffline = useIsOffline(result);
+  const { hides } = useHides();
+  const { data, isPlaceholderData, isStale } = result;
+  const needsCache =
+    isOffline && options?.enabled !== false && (!data || isPlaceholderData || isStale);
+  const reply = useMemo(
+    () => (needsCache && answerOffline(call, { ...query, ...hides }, now)) || data,
+    [needsCache, call, query, hides, now, data],
+  );
+  return { reply, isOffline, hasFailed: result.isError && !isOffline, refresh: result.refetch };
 }
+
+export const useTiles = (query, now) => useReply('/browse', 'browse', query, now).reply?.tiles;
+
+export const useMarkers = (query, now, enabled) =>
+  useReply('/map', 'map', query, now, {
+    enabled,
+    placeholderData: keepPreviousData,
+    gcTime: 5 * MINUTE_MS,
+  });
 
 /** An experience; until it arrives, its card stands in. */
 export function useExperience(id) {
-  const queryClient = useQueryClient();
   const result = useQuery({
     queryKey: ['detail', id],
-    queryFn: () => fetchFromApi(`/experiences/${encodeURIComponent(id)}`),
+    queryFn: () => fetchWithHides(`/experiences/${encodeURIComponent(id)}`),
   });
-  const isGone = result.error?.status === 404;
+  const kept = useKeptCardStore((cards) => cards[id]);
+  const { isShown } = useHides();
   const isOffline = useIsOffline(result);
+  const isGone = result.error?.status === 404 || Boolean(!result.data && kept?.isArchived);
   return {
     experience: isGone
       ? null
-      : (result.data ?? cachedCards(queryClient).find((card) => card.id === id)),
+      : (result.data ?? kept ?? cachedCards().find((card) => card.id === id)),
+    nearby: result.data?.nearby.filter(isShown) ?? [],
     isGone,
     isOffline,
     hasFailed: isOffline || result.isError,

@@ -1,60 +1,66 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import Constants from 'expo-constants';
 import { createURL } from 'expo-linking';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Icon from '../components/Icon';
-import useAreStoresReady from '../hooks/useAreStoresReady';
+import PropTypes from 'prop-types';
+import CardMenu from '../components/CardMenu';
+import EmptyState from '../components/EmptyState';
+import Notice from '../components/Notice';
+import useStartUp from '../hooks/useStartUp';
+import CollectionScreen from '../screens/CollectionScreen';
 import DetailScreen from '../screens/DetailScreen';
-import FeedScreen from '../screens/FeedScreen';
+import HiddenItemsScreen from '../screens/HiddenItemsScreen';
 import LocationPickerScreen from '../screens/LocationPickerScreen';
 import OnboardingScreen from '../screens/OnboardingScreen';
-import SearchScreen from '../screens/SearchScreen';
+import SharedCollectionScreen from '../screens/SharedCollectionScreen';
+import SignInScreen from '../screens/SignInScreen';
 import { usePlaceStore } from '../stores/placeStore';
 import usePalette from '../theme/usePalette';
+import Tabs from './Tabs';
+import lazyScreen from './lazyScreen';
 
 const Stack = createNativeStackNavigator();
-const Tab = createBottomTabNavigator();
 
-const TAB_BAR_HEIGHT = 56;
-const TAB_ICONS = { Feed: 'compass', Search: 'search' };
+const SCREENS = {
+  Detail: DetailScreen,
+  Collection: CollectionScreen,
+  SharedCollection: SharedCollectionScreen,
+  SignIn: SignInScreen,
+  HiddenItems: HiddenItemsScreen,
+  Curator: lazyScreen(() => import('../screens/CuratorScreen')),
+  Editor: lazyScreen(() => import('../screens/EditorScreen')),
+};
 const SCREEN_PATHS = {
   Onboarding: 'welcome',
   LocationPicker: 'location',
   Detail: 'experiences/:id',
-  Tabs: { screens: { Feed: '', Search: 'search' } },
+  Collection: 'collections/:id',
+  SharedCollection: { path: 'shared/:token', alias: ['s/:token'] },
+  SignIn: 'sign-in',
+  HiddenItems: 'hidden',
+  Curator: 'curator',
+  Editor: 'curator/:id',
+  Tabs: { screens: { Feed: '', Search: 'search', Map: 'map', Saved: 'saved', Profile: 'profile' } },
 };
 const DOCUMENT_TITLE = { formatter: () => 'Local Experiences' };
+const STORAGE_PROBLEMS = {
+  newer: {
+    title: 'Update the app',
+    hint: 'Your saves were written by a newer version, and are untouched.',
+  },
+  unreadable: {
+    title: "We couldn't open your saves",
+    hint: "Restart the app. If that fails, clear the app's storage.",
+  },
+};
 
-function Tabs() {
-  const { bottom } = useSafeAreaInsets();
-  const palette = usePalette();
-  const screenOptions = ({ route }) => ({
-    headerShown: false,
-    tabBarInactiveTintColor: palette.muted,
-    tabBarLabelStyle: { fontFamily: 'InterSemiBold', fontSize: 11, lineHeight: 14 },
-    tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-    tabBarAccessibilityLabel: route.name,
-    tabBarIcon: ({ focused }) => (
-      <Icon
-        name={`${TAB_ICONS[route.name]}${focused ? '' : '-outline'}`}
-        size={22}
-        tone={focused ? 'accent' : 'muted'}
-      />
-    ),
-  });
-  return (
-    <Tab.Navigator screenOptions={screenOptions}>
-      <Tab.Screen name="Feed" component={FeedScreen} />
-      <Tab.Screen name="Search" component={SearchScreen} />
-    </Tab.Navigator>
-  );
-}
-
-export default function AppNavigator() {
+/** With `followsLinks` off, it starts at the feed whatever link opened the app. */
+export default function AppNavigator({ followsLinks = true }) {
   const palette = usePalette();
   const hasLocation = usePlaceStore((state) => state.location !== null);
-  if (!useAreStoresReady()) return null;
+  const { isReady, problem } = useStartUp();
+  if (problem) return <EmptyState icon="alert-circle-outline" {...STORAGE_PROBLEMS[problem]} />;
+  if (!isReady) return null;
 
   const colors = {
     ...DefaultTheme.colors,
@@ -63,10 +69,14 @@ export default function AppNavigator() {
     card: palette.card,
     border: palette.line,
   };
+  const prefixes = [createURL('/'), Constants.expoConfig?.extra?.publicUrl].filter(Boolean);
   return (
     <NavigationContainer
       theme={{ ...DefaultTheme, colors }}
-      linking={{ prefixes: [createURL('/')], config: { screens: SCREEN_PATHS } }}
+      linking={{ prefixes, config: { screens: SCREEN_PATHS } }}
+      initialState={
+        followsLinks ? undefined : { routes: [{ name: hasLocation ? 'Tabs' : 'Onboarding' }] }
+      }
       documentTitle={DOCUMENT_TITLE}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -80,8 +90,14 @@ export default function AppNavigator() {
           navigationKey={String(hasLocation)}
           component={LocationPickerScreen}
         />
-        <Stack.Screen name="Detail" component={DetailScreen} />
+        {Object.entries(SCREENS).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name} component={screen} />
+        ))}
       </Stack.Navigator>
+      <CardMenu />
+      <Notice />
     </NavigationContainer>
   );
 }
+
+AppNavigator.propTypes = { followsLinks: PropTypes.bool };

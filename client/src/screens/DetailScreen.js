@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
 import CardMarks from '../components/CardMarks';
+import DetailActions from '../components/DetailActions';
 import EmptyState from '../components/EmptyState';
-import HeartButton from '../components/HeartButton';
 import IconButton from '../components/IconButton';
 import OfflineBanner from '../components/OfflineBanner';
 import Pending from '../components/Pending';
@@ -17,13 +17,16 @@ import SectionTitle from '../components/SectionTitle';
 import StatusRow from '../components/StatusRow';
 import useClock from '../hooks/useClock';
 import { useExperience } from '../hooks/useDiscovery';
-import { usePlaceStore } from '../stores/placeStore';
 import useGoBack from '../hooks/useGoBack';
 import useOpenDetail from '../hooks/useOpenDetail';
+import { openCardMenu } from '../stores/cardMenuStore';
+import { usePlaceStore } from '../stores/placeStore';
 import { directionsUrl } from '../utils/directionsUrl';
 
 export default function DetailScreen({ route }) {
-  const { experience, isGone, isOffline, hasFailed, refresh } = useExperience(route.params.id);
+  const { experience, nearby, isGone, isOffline, hasFailed, refresh } = useExperience(
+    route.params.id,
+  );
   const location = usePlaceStore((state) => state.location);
   const clock = useClock();
   const handleOpen = useOpenDetail();
@@ -54,7 +57,8 @@ export default function DetailScreen({ route }) {
     );
   }
 
-  const { photo, photos = photo ? [photo] : [], phone, website, nearby } = experience;
+  const { photo, photos = photo ? [photo] : [], phone, website } = experience;
+  const hasDetails = 'photos' in experience;
   const budget = BUDGET_LABELS[experience.budget];
   const where = [location && formatDistance(metresBetween(location, experience)), experience.town];
   return (
@@ -64,21 +68,19 @@ export default function DetailScreen({ route }) {
         {isOffline && <OfflineBanner />}
         <View className="gap-2 px-4 pt-4">
           <CardMarks card={experience} />
-          <View className="flex-row items-center gap-2">
-            <Text role="heading" className="flex-1 font-heavy text-[22px] text-accent">
-              {experience.title}
-            </Text>
-            <HeartButton card={experience} className="border border-accent" />
-          </View>
+          <Text role="heading" className="font-heavy text-[22px] text-accent">
+            {experience.title}
+          </Text>
           <Text className="font-regular text-sm text-muted">
             {where.filter(Boolean).join(' · ')}
-            {nearby && <Text className="font-medium text-ink"> · {priceLine(experience)}</Text>}
+            {hasDetails && <Text className="font-medium text-ink"> · {priceLine(experience)}</Text>}
           </Text>
           <StatusRow
             card={experience}
             clock={clock}
-            price={experience.budget === 'free' && nearby ? '' : budget}
+            price={experience.budget === 'free' && hasDetails ? '' : budget}
           />
+          <DetailActions card={experience} />
           {experience.description && (
             <Text className="font-regular text-sm leading-5 text-ink">
               {experience.description}
@@ -120,7 +122,14 @@ export default function DetailScreen({ route }) {
             )}
           </View>
         </View>
-        {nearby && <Rail title="Nearby" cards={nearby} clock={clock} onOpen={handleOpen} />}
+        <Rail title="Nearby" cards={nearby} clock={clock} onOpen={handleOpen} />
+        <Button
+          className="mt-3 self-center"
+          variant="plain"
+          icon="eye-off-outline"
+          label="Hide from my lists"
+          onPress={() => openCardMenu(experience)}
+        />
       </ScrollView>
       {back}
     </View>

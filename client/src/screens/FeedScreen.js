@@ -1,36 +1,36 @@
-import { CATEGORIES, CATEGORY_LABELS, RAILS, weekendWindow } from '@local-experiences/domain';
+import { RAILS, weekendWindow } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { View } from 'react-native';
 import Button from '../components/Button';
 import CardList from '../components/CardList';
 import EmptyFeed from '../components/EmptyFeed';
-import Header from '../components/Header';
-import Icon from '../components/Icon';
+import FeedPills from '../components/FeedPills';
+import LocationHeader from '../components/LocationHeader';
 import OfflineBanner from '../components/OfflineBanner';
 import Pending from '../components/Pending';
-import Pill from '../components/Pill';
-import PillRow from '../components/PillRow';
 import RadiusPills from '../components/RadiusPills';
 import Rail from '../components/Rail';
 import SectionTitle from '../components/SectionTitle';
 import Sheet from '../components/Sheet';
 import useClock from '../hooks/useClock';
-import useLocate from '../hooks/useLocate';
 import { useFeed } from '../hooks/useDiscovery';
-import { usePlaceStore } from '../stores/placeStore';
-import { CATEGORY_LOOKS } from '../theme/categories';
+import useLocate from '../hooks/useLocate';
 import useOpenDetail from '../hooks/useOpenDetail';
+import { useLibrary } from '../stores/libraryStore';
+import { usePlaceStore } from '../stores/placeStore';
 import { useSearchStore } from '../stores/searchStore';
 
 export default function FeedScreen({ navigation }) {
   const { location, radiusKm, setRadius } = usePlaceStore();
   const { lat, lng } = location;
-  const [category, setCategory] = useState(null);
+  const hiddenCategories = useLibrary((library) => library.hiddenCategories);
+  const [choice, setChoice] = useState({});
+  const { category = null, tag } = hiddenCategories.includes(choice.category) ? {} : choice;
   const [isChoosingRadius, setChoosingRadius] = useState(false);
   const query = useMemo(
-    () => ({ lat, lng, radiusKm, category: category && [category] }),
-    [lat, lng, radiusKm, category],
+    () => ({ lat, lng, radiusKm, category: category && [category], tag: tag ? [tag] : undefined }),
+    [lat, lng, radiusKm, category, tag],
   );
   const clock = useClock();
   const feed = useFeed(query, clock.now);
@@ -52,7 +52,7 @@ export default function FeedScreen({ navigation }) {
 
   const handleRefresh = () => {
     followGps();
-    feed.refresh();
+    return feed.refresh();
   };
   const handleChooseTown = () => navigation.navigate('LocationPicker');
   const handleChooseRadius = (step) => {
@@ -60,7 +60,7 @@ export default function FeedScreen({ navigation }) {
     setChoosingRadius(false);
   };
   const handleSeeAll = (filters) => {
-    useSearchStore.getState().startWith({ ...filters, category: query.category });
+    useSearchStore.getState().startWith({ ...filters, category: query.category, tag: query.tag });
     navigation.navigate('Search');
   };
 
@@ -99,44 +99,19 @@ export default function FeedScreen({ navigation }) {
 
   return (
     <View className="flex-1 bg-page">
-      <Header>
-        <Pressable
-          role="button"
-          aria-label={`Change location: ${location.name}`}
-          onPress={handleChooseTown}
-          className="active:opacity-70"
-        >
-          <Text className="font-regular text-[13px] text-white">
-            {location.mode === 'gps' ? 'Things to do' : 'Things to do near'}
-          </Text>
-          <View className="flex-row items-center gap-1.5">
-            <Icon name="location" size={20} tone="white" />
-            <Text numberOfLines={1} className="shrink font-heavy text-[26px] text-white">
-              {location.name}
-            </Text>
-            <Icon name="chevron-down" tone="white" />
-          </View>
-        </Pressable>
-      </Header>
+      <LocationHeader location={location} onPress={handleChooseTown} />
       {feed.isOffline && <OfflineBanner />}
-      <PillRow>
-        {[null, ...CATEGORIES].map((value) => (
-          <Pill
-            key={value}
-            label={CATEGORY_LABELS[value] ?? 'All'}
-            icon={CATEGORY_LOOKS[value]?.icon}
-            isChosen={value === category}
-            onPress={() => setCategory(value)}
-          />
-        ))}
-      </PillRow>
+      <FeedPills
+        choice={{ category, tag }}
+        hiddenCategories={hiddenCategories}
+        onChange={setChoice}
+      />
       <CardList
-        key={`${lat} ${lng} ${category}`}
+        key={`${lat} ${lng} ${category} ${tag}`}
         cards={feed.items}
         clock={clock}
         header={header}
         empty={empty}
-        isRefreshing={feed.isRefreshing}
         onRefresh={handleRefresh}
         onEndReached={feed.loadMore}
         onOpen={handleOpen}

@@ -4,12 +4,11 @@ import { useMemo, useState } from 'react';
 import { Pressable, ScrollView, Text, View } from 'react-native';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
-import Header from '../components/Header';
 import Icon from '../components/Icon';
-import IconButton from '../components/IconButton';
 import Pill from '../components/Pill';
 import PillGroup from '../components/PillGroup';
 import SearchCard from '../components/SearchCard';
+import TitleBar from '../components/TitleBar';
 import useGoBack from '../hooks/useGoBack';
 import useLocate from '../hooks/useLocate';
 import { usePlaceStore } from '../stores/placeStore';
@@ -51,13 +50,7 @@ export default function LocationPickerScreen({ navigation, route }) {
       automaticallyAdjustKeyboardInsets
       contentContainerClassName="pb-12"
     >
-      <Header>
-        <View className="-ml-3 flex-row items-center">
-          <IconButton icon="arrow-back" label="Back" tone="white" onPress={handleBack} />
-          <Text role="heading" className="font-heavy text-[26px] text-white">
-            Where to?
-          </Text>
-        </View>
+      <TitleBar title="Where to?" onBack={handleBack}>
         <SearchCard label="Search for a town" value={text} onChange={setText}>
           {towns.map((town) => (
             <Pressable
@@ -82,7 +75,7 @@ export default function LocationPickerScreen({ navigation, route }) {
             </Text>
           )}
         </SearchCard>
-      </Header>
+      </TitleBar>
       {reason && <Banner text={reason} />}
       <Button
         className="mx-4 mt-4"

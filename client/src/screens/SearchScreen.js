@@ -1,42 +1,42 @@
-import { DEFAULT_RADIUS_KM, dayOf, isoDay, townNamed } from '@local-experiences/domain';
+import { DEFAULT_RADIUS_KM, OCCASION_TAGS, TAG_LABELS, townNamed } from '@local-experiences/domain';
+import PropTypes from 'prop-types';
 import { useCallback, useMemo, useState } from 'react';
-import { ScrollView, Text, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Button from '../components/Button';
 import CardList from '../components/CardList';
 import CategoryTiles from '../components/CategoryTiles';
 import EmptyState from '../components/EmptyState';
-import FilterChips from '../components/FilterChips';
-import FilterSheet from '../components/FilterSheet';
-import Header from '../components/Header';
 import OfflineBanner from '../components/OfflineBanner';
 import Pending from '../components/Pending';
 import Pill from '../components/Pill';
 import PillGroup from '../components/PillGroup';
 import SearchCard from '../components/SearchCard';
+import SearchFilters from '../components/SearchFilters';
 import SectionTitle from '../components/SectionTitle';
+import TitleBar from '../components/TitleBar';
 import useClock from '../hooks/useClock';
 import { useSearch, useTiles } from '../hooks/useDiscovery';
-import { usePlaceStore } from '../stores/placeStore';
 import useOpenDetail from '../hooks/useOpenDetail';
+import useSearchQuery from '../hooks/useSearchQuery';
+import { usePlaceStore } from '../stores/placeStore';
 import { useSearchStore } from '../stores/searchStore';
 import { activeOptions, describeSuggestion } from '../utils/filters';
 
-export default function SearchScreen() {
+export default function SearchScreen({ navigation }) {
   const { location, chooseTown } = usePlaceStore();
   const { name, lat, lng } = location;
   const { text, filters, setText, setFilters, startWith, recentSearches, remember } =
     useSearchStore();
-  const [isSheetOpen, setSheetOpen] = useState(false);
   const [similarShownFor, setSimilarShownFor] = useState(null);
-  const q = text.trim();
+  const query = useSearchQuery();
+  const { q } = query;
   const isIdle = q === '' && activeOptions(filters).length === 0;
-  const query = useMemo(
-    () => ({ lat, lng, q, ...filters, dateCounts: isSheetOpen || null }),
-    [lat, lng, q, filters, isSheetOpen],
-  );
   const clock = useClock();
-  const search = useSearch(query, clock.now, !isIdle || isSheetOpen);
-  const tiles = useTiles({ lat, lng, radiusKm: DEFAULT_RADIUS_KM });
+  const search = useSearch(query, clock.now, !isIdle);
+  const tiles = useTiles(
+    useMemo(() => ({ lat, lng, radiusKm: DEFAULT_RADIUS_KM }), [lat, lng]),
+    clock.now,
+  );
   const openDetail = useOpenDetail();
   const handleOpen = useCallback(
     (card) => {
@@ -91,14 +91,18 @@ export default function SearchScreen() {
 
   return (
     <View className="flex-1 bg-page">
-      <Header>
-        <Text role="heading" className="font-heavy text-[26px] text-white">
-          Search
-        </Text>
+      <TitleBar title="Search">
         <SearchCard label="Search by name" value={text} onChange={setText} onSubmit={remember} />
-      </Header>
+      </TitleBar>
       {search.isOffline && <OfflineBanner />}
-      <FilterChips filters={filters} onChange={setFilters} onOpenSheet={() => setSheetOpen(true)} />
+      <SearchFilters clock={clock}>
+        <Pill
+          icon="map-outline"
+          label="Map"
+          name="Show on map"
+          onPress={() => navigation.navigate('Map')}
+        />
+      </SearchFilters>
       {town && town.name !== name && (
         <Button
           className="mx-4 mt-2"
@@ -117,6 +121,16 @@ export default function SearchScreen() {
               ))}
             </PillGroup>
           )}
+          <PillGroup title="Ideas">
+            {OCCASION_TAGS.map((tag) => (
+              <Pill
+                key={tag}
+                label={TAG_LABELS[tag]}
+                name={`Ideas: ${TAG_LABELS[tag]}`}
+                onPress={() => startWith({ tag: [tag] })}
+              />
+            ))}
+          </PillGroup>
           <SectionTitle title={`Browse around ${name.replace(/^Near /, '')}`} />
           <CategoryTiles
             tiles={tiles ?? []}
@@ -134,14 +148,8 @@ export default function SearchScreen() {
           onOpen={handleOpen}
         />
       )}
-      <FilterSheet
-        today={isoDay(dayOf(clock.now))}
-        isOpen={isSheetOpen}
-        filters={filters}
-        results={search.firstPage}
-        onChange={setFilters}
-        onClose={() => setSheetOpen(false)}
-      />
     </View>
   );
 }
+
+SearchScreen.propTypes = { navigation: PropTypes.object.isRequired };

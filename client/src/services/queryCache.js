@@ -1,4 +1,4 @@
-import { WEEK_MS } from '@local-experiences/domain';
+import { HOUR_MS, WEEK_MS } from '@local-experiences/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
@@ -8,6 +8,7 @@ import { serverUrl } from './api';
 // Android's storage fails on values of about 2 MB.
 const MOST_STORED_CHARACTERS = 700_000;
 const MOST_STORED_PAGES = 3;
+const STORED_QUERIES = ['/feed', '/browse', 'detail'];
 
 // Left alone, NetInfo polls a Google host. Failed calls tell us when the server is out of reach.
 NetInfo.configure({
@@ -25,6 +26,8 @@ export const queryClient = new QueryClient({
       staleTime: 60_000,
       // With patchy signal the phone never reports a reconnection, so a failed call is tried again.
       refetchInterval: ({ state }) => Boolean(state.error && !state.error.status) && 15_000,
+      // Coming back to the app must not spend data on lists that are minutes old.
+      refetchOnWindowFocus: ({ state }) => Date.now() - state.dataUpdatedAt > HOUR_MS,
       networkMode: 'offlineFirst',
       retry: (failures, error) => !error.status && failures < 1,
     },
@@ -58,6 +61,6 @@ export const persistOptions = {
   // A reply stays stored when its refresh fails, which is when it is needed.
   dehydrateOptions: {
     shouldDehydrateQuery: ({ queryKey, state }) =>
-      state.data !== undefined && queryKey[0] !== '/experiences',
+      state.data !== undefined && STORED_QUERIES.includes(queryKey[0]),
   },
 };

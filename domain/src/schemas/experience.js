@@ -43,7 +43,10 @@ export const hoursRowSchema = z.object({
 });
 
 const instant = z.iso
-  .datetime({ offset: true, error: 'A date must be an ISO 8601 time with its zone' })
+  .datetime({
+    offset: true,
+    error: 'A date needs a real day and time, as in 2027-03-06T09:00:00+02:00',
+  })
   .startsWith('20', YEAR_OUT_OF_RANGE)
   .transform((text) => new Date(text).toISOString())
   .pipe(z.iso.datetime());

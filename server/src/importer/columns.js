@@ -1,6 +1,6 @@
 import {
   BUDGET_LABELS,
-  STATUSES,
+  STATUS_LABELS,
   TAG_LABELS,
   parseDegrees,
   parseRand,
@@ -90,7 +90,7 @@ const COLUMNS = {
   hidden_gem: flag('isHiddenGem'),
   photos: { field: 'photoPaths', also: ['photo'], read: (text) => partsOf(text, ';'), write: list },
   photo_credit: credits,
-  status: { read: choice(Object.fromEntries(STATUSES.map((name) => [name, []]))), isVital: true },
+  status: { read: choice(STATUS_LABELS), isVital: true },
   sample: flag('isSample'),
 };
 

@@ -1,9 +1,9 @@
 import { readFile, stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
-import { EXPERIENCE_LIMITS as LIMITS } from '@local-experiences/domain';
+import { EXPERIENCE_LIMITS as LIMITS, PHOTO_TOO_LARGE } from '@local-experiences/domain';
 import pLimit from 'p-limit';
 import { UserError } from '../errors.js';
-import { PHOTO_TOO_LARGE, storePhoto } from '../services/photos.js';
+import { storePhoto } from '../services/photos.js';
 
 async function readPhotoFile(path) {
   const stats = await stat(path).catch(() => null);

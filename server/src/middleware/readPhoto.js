@@ -1,7 +1,6 @@
-import { EXPERIENCE_LIMITS } from '@local-experiences/domain';
+import { EXPERIENCE_LIMITS, PHOTO_TOO_LARGE } from '@local-experiences/domain';
 import multer from 'multer';
 import { ApiError, invalid } from '../errors.js';
-import { PHOTO_TOO_LARGE } from '../services/photos.js';
 
 const FORM_OVERHEAD_BYTES = 100_000;
 

@@ -1,5 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { EXPERIENCE_LIMITS, PAGE_SIZE, reordered, toWords } from '@local-experiences/domain';
+import {
+  EXPERIENCE_LIMITS,
+  PAGE_SIZE,
+  TOO_MANY_PHOTOS,
+  reordered,
+  toWords,
+} from '@local-experiences/domain';
 import { publishingProblems, withDefaults } from '@local-experiences/domain/schemas';
 import pLimit from 'p-limit';
 import { photoLinks } from '../catalogue/cards.js';
@@ -108,7 +114,7 @@ export async function addPhoto({ db, mediaStore }, curator, id, bytes) {
   await changePhotos(db, curator, id, (photos) => {
     if (photos.some(({ storagePath }) => storagePath === photo.storagePath)) return photos;
     if (photos.length < EXPERIENCE_LIMITS.photos) return [...photos, photo];
-    throw invalid({ photo: `An experience can have at most ${EXPERIENCE_LIMITS.photos} photos` });
+    throw invalid({ photo: TOO_MANY_PHOTOS });
   });
   return { ...photo, ...photoLinks(photo) };
 }

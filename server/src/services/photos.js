@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { EXPERIENCE_LIMITS } from '@local-experiences/domain';
+import { EXPERIENCE_LIMITS, PHOTO_TOO_LARGE } from '@local-experiences/domain';
 import sharp from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { UserError } from '../errors.js';
@@ -13,7 +13,6 @@ const CROPS = {
   card: { width: 720, height: 405, quality: 50, mostBytes: 66_000 },
 };
 
-export const PHOTO_TOO_LARGE = `A photo can be at most ${EXPERIENCE_LIMITS.photoBytes / 1e6} MB`;
 export const PHOTO_SIZES = ['full', ...Object.keys(CROPS)];
 export const photoFileName = (storagePath, size) => `${storagePath}-${size}.webp`;
 

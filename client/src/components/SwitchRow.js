@@ -1,0 +1,31 @@
+import PropTypes from 'prop-types';
+import { Pressable, Text, View } from 'react-native';
+
+export default function SwitchRow({ label, hint, isOn, onChange }) {
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      className="min-h-11 flex-row items-center gap-3 py-1 active:opacity-70"
+    >
+      <View className="flex-1">
+        <Text className="font-medium text-sm text-ink">{label}</Text>
+        {hint && <Text className="font-regular text-[13px] text-muted">{hint}</Text>}
+      </View>
+      <View
+        className={`h-8 w-[52px] justify-center rounded-full px-1 ${isOn ? 'items-end bg-accent' : 'items-start bg-muted'}`}
+      >
+        <View className="h-6 w-6 rounded-full bg-page" />
+      </View>
+    </Pressable>
+  );
+}
+
+SwitchRow.propTypes = {
+  label: PropTypes.string.isRequired,
+  hint: PropTypes.string,
+  isOn: PropTypes.bool.isRequired,
+  onChange: PropTypes.func.isRequired,
+};

@@ -1,0 +1,37 @@
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import Button from '../Button';
+import Icon from '../Icon';
+import Sheet from '../Sheet';
+import MapCanvas from '../map/MapCanvas';
+
+/** The pin stays in the middle, and the map moves under it. */
+export default function PinPicker({ start, onPlace, onClose }) {
+  const [camera, setCamera] = useState(start);
+  const height = useWindowDimensions().height * 0.55;
+  const footer = (
+    <Button
+      className="mx-4 mt-3"
+      icon="location"
+      label="Place the pin here"
+      onPress={() => onPlace(camera)}
+    />
+  );
+  return (
+    <Sheet isOpen isFixed title="Move the map under the pin" footer={footer} onClose={onClose}>
+      <View style={{ height }}>
+        <MapCanvas camera={camera} onMove={setCamera} />
+        <View pointerEvents="none" className="absolute inset-0 items-center justify-center pb-10">
+          <Icon name="location" size={40} />
+        </View>
+      </View>
+    </Sheet>
+  );
+}
+
+PinPicker.propTypes = {
+  start: PropTypes.object.isRequired,
+  onPlace: PropTypes.func.isRequired,
+  onClose: PropTypes.func.isRequired,
+};

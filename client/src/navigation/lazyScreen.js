@@ -1,0 +1,31 @@
+import { useRoute } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
+import Pending from '../components/Pending';
+import TitleBar from '../components/TitleBar';
+import useGoBack from '../hooks/useGoBack';
+
+/** A screen whose code is fetched when it is first opened, and can be tried again after failing offline. */
+export default function lazyScreen(load) {
+  return function LazyScreen(props) {
+    const handleBack = useGoBack();
+    const {
+      data: Screen,
+      isError,
+      refetch,
+    } = useQuery({
+      queryKey: ['screen', useRoute().name],
+      queryFn: async () => (await load()).default,
+      networkMode: 'always',
+      staleTime: 'static',
+      retry: false,
+    });
+    if (Screen) return <Screen {...props} />;
+    return (
+      <View className="flex-1 bg-page">
+        <TitleBar title={isError ? 'Offline' : 'Opening…'} onBack={handleBack} />
+        <Pending hasFailed={isError} onRetry={refetch} />
+      </View>
+    );
+  };
+}
