@@ -1,11 +1,14 @@
 const ES_MODULES =
-  '(jest-)?react-native.*|@react-native.*|expo.*|@expo.*|@react-navigation|nativewind|@shopify|standard-navigation|robust-predicates|point-in-polygon-hao';
+  '(jest-)?react-native.*|@react-native.*|expo.*|@expo.*|@react-navigation|nativewind|@sentry|react-error-boundary|@shopify|standard-navigation|robust-predicates|point-in-polygon-hao';
 
 module.exports = {
   testTimeout: 120_000,
+  globalSetup: '<rootDir>/__tests__/support/startServer.js',
+  globalTeardown: '<rootDir>/__tests__/support/stopServer.js',
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
+    testEnvironment: '<rootDir>/__tests__/support/environment.js',
     testMatch: ['<rootDir>/__tests__/*.test.js'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/nativeModules.js'],

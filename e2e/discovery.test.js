@@ -1,5 +1,6 @@
 /** The feed, search and Detail, against the real server with the samples, on a Wednesday. */
 import { formatDistance, metresBetween } from '@local-experiences/domain';
+import { eventually } from '../server/__tests__/support/eventually.js';
 import { importSamples } from '../server/src/importer/samples.js';
 import { STELLENBOSCH, WEDNESDAY, useAppInBrowser } from './support/app.js';
 
@@ -127,7 +128,10 @@ test('Back keeps the scroll position, and a restart without the server keeps car
   await see('Nearest first');
   expect(await card.boundingBox()).toEqual(before);
 
-  await page.waitForFunction('localStorage["query-cache"]?.includes("detail")');
+  await eventually(
+    () => page.evaluate('localStorage["query-cache"]?.includes("detail") ?? false'),
+    true,
+  );
   await page.route('**/api/**', (route) => route.abort());
   await page.clock.setSystemTime(WEDNESDAY + 3_600_000);
   await page.reload();

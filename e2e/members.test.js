@@ -205,7 +205,7 @@ test('saved items open without the server, and an archived one is greyed', async
   await member.call('post', '/me/merge', { saves: [id, ids['Old Mill']] });
   await app.server.importText(`id,status\n${id},archived`);
   const { page, card, rows, see, tab } = await signedInPhone(member);
-  await page.waitForFunction(`localStorage["card:${id}"]`);
+  await eventually(() => page.evaluate(`"card:${id}" in localStorage`), true);
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
   await tab('Saved');

@@ -1,9 +1,10 @@
 import { BUDGET_LABELS, formatDistance } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { openCardMenu } from '../stores/cardMenuStore';
 import { cardShape, clockShape } from '../utils/shapes';
 import CardMarks from './CardMarks';
+import Control from './Control';
 import HeartButton from './HeartButton';
 import Photo from './Photo';
 import PhotoCaption from './PhotoCaption';
@@ -16,7 +17,7 @@ export default function ExperienceCard({ card, clock, onOpen }) {
       testID="card"
       className="mx-4 mb-3 overflow-hidden rounded-2xl border border-line bg-card"
     >
-      <Pressable
+      <Control
         role="link"
         onPress={() => onOpen(card)}
         onLongPress={() => openCardMenu(card)}
@@ -34,7 +35,7 @@ export default function ExperienceCard({ card, clock, onOpen }) {
             <ThumbsCount card={card} />
           </StatusRow>
         </View>
-      </Pressable>
+      </Control>
       <HeartButton card={card} className="absolute right-2.5 top-2.5" />
     </View>
   );

@@ -1,10 +1,11 @@
 import PropTypes from 'prop-types';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
+import Control from './Control';
 import Photo from './Photo';
 
 /** A compact line for an experience, with any controls after it. Without `onPress` it is greyed. */
 export default function ItemRow({ title, note, photo, category, onPress, children }) {
-  const Box = onPress ? Pressable : View;
+  const Box = onPress ? Control : View;
   return (
     <View testID="row" className="flex-row items-center border-b border-line bg-page pl-4 pr-1">
       <Box

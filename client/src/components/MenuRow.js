@@ -1,12 +1,13 @@
 import PropTypes from 'prop-types';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
+import Control from './Control';
 import Icon from './Icon';
 
 /** With `isChecked`, a checkbox. */
 export default function MenuRow({ icon, label, note, isChecked, onPress }) {
   const isCheckbox = isChecked !== undefined;
   return (
-    <Pressable
+    <Control
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-checked={isChecked}
       aria-label={label}
@@ -18,7 +19,7 @@ export default function MenuRow({ icon, label, note, isChecked, onPress }) {
         <Text className="font-medium text-base text-ink">{label}</Text>
         {note && <Text className="font-regular text-[13px] text-muted">{note}</Text>}
       </View>
-    </Pressable>
+    </Control>
   );
 }
 

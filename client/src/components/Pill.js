@@ -1,10 +1,11 @@
 import PropTypes from 'prop-types';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
+import Control from './Control';
 import Icon from './Icon';
 
 export default function Pill({ label, name = label, icon, isChosen, onPress }) {
   return (
-    <Pressable
+    <Control
       role={isChosen === undefined ? 'button' : 'checkbox'}
       aria-checked={isChosen}
       aria-label={name}
@@ -19,7 +20,7 @@ export default function Pill({ label, name = label, icon, isChosen, onPress }) {
           {label}
         </Text>
       </View>
-    </Pressable>
+    </Control>
   );
 }
 

@@ -6,9 +6,10 @@ import {
   toTimetable,
 } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { openCardMenu } from '../stores/cardMenuStore';
 import { cardShape, clockShape } from '../utils/shapes';
+import Control from './Control';
 import DateBadge from './DateBadge';
 import Photo from './Photo';
 import SampleMark from './SampleMark';
@@ -21,7 +22,7 @@ export default function RailCard({ card, clock, dateWindow, onOpen }) {
   const date = next && next.start < (dateWindow?.to ?? Infinity) ? next : null;
   const note = date ? formatDateTimes(date, clock.now, clock) : BUDGET_LABELS[card.budget];
   return (
-    <Pressable
+    <Control
       role="link"
       onPress={() => onOpen(card)}
       onLongPress={() => openCardMenu(card)}
@@ -50,7 +51,7 @@ export default function RailCard({ card, clock, dateWindow, onOpen }) {
         </Text>
         <ThumbsCount card={card} />
       </View>
-    </Pressable>
+    </Control>
   );
 }
 

@@ -17,7 +17,7 @@ export default function ReorderableList({ items, renderRow, onReorder }) {
         <Sortable.Handle>
           <View
             testID="drag-handle"
-            className="h-11 w-11 items-center justify-center web:cursor-grab"
+            className="h-11 w-11 items-center justify-center web:cursor-grab web:touch-none"
           >
             <Icon name="reorder-three" size={24} tone="muted" />
           </View>
@@ -36,6 +36,7 @@ export default function ReorderableList({ items, renderRow, onReorder }) {
           scrollableRef={scrollView}
           activeItemScale={1.02}
           dragActivationDelay={0}
+          dragActivationFailOffset={Infinity}
           overDrag="vertical"
           onDragEnd={({ data }) => onReorder(data.map(idOf))}
         />

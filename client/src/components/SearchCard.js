@@ -21,7 +21,7 @@ export default function SearchCard({ label, value, onChange, onSubmit, children 
           maxLength={DISCOVERY_LIMITS.queryLength}
           autoCorrect={false}
           returnKeyType="search"
-          className="min-h-12 min-w-0 flex-1 font-regular text-base text-ink web:outline-none"
+          className="min-h-12 min-w-0 flex-1 bg-card font-regular text-base text-ink web:outline-none"
         />
         {value !== '' && (
           <IconButton

@@ -1,9 +1,10 @@
 import PropTypes from 'prop-types';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
+import Control from './Control';
 
 export default function SwitchRow({ label, hint, isOn, onChange }) {
   return (
-    <Pressable
+    <Control
       role="switch"
       aria-label={label}
       aria-checked={isOn}
@@ -19,7 +20,7 @@ export default function SwitchRow({ label, hint, isOn, onChange }) {
       >
         <View className="h-6 w-6 rounded-full bg-page" />
       </View>
-    </Pressable>
+    </Control>
   );
 }
 

@@ -78,7 +78,7 @@ export default function DetailScreen({ route }) {
           <StatusRow
             card={experience}
             clock={clock}
-            price={experience.budget === 'free' && hasDetails ? '' : budget}
+            price={experience.budget === 'free' && hasDetails ? '' : `Budget: ${budget}`}
           />
           <DetailActions card={experience} />
           {experience.description && (

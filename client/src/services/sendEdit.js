@@ -23,6 +23,18 @@ async function uploadPhoto(path, fileKey, token) {
   }
 }
 
+/** The lists are fetched again too, but the signal may go first, and an edit to an old copy would be refused. */
+function showInLists(saved) {
+  const replaceIn = (page) => ({
+    ...page,
+    items: page.items.map((item) => (item.id === saved.id ? saved : item)),
+  });
+  queryClient.setQueriesData(
+    { queryKey: ['curator', 'list'] },
+    (data) => data && { ...data, pages: data.pages.map(replaceIn) },
+  );
+}
+
 /**
  * Sends a curator's fields, then the photos, and only then the new status, so a failed upload leaves a
  * draft a draft. A retry starts over: each step can be repeated, and the first brings `updatedAt` up to date.
@@ -58,7 +70,7 @@ export async function sendEdit(
       token,
       body: { storagePaths: photos.map(pathOf) },
     });
-  if (action) await step('POST', `/${action}`);
+  showInLists(await (action ? step('POST', `/${action}`) : callApi('GET', path, { token })));
 
   const isLastWaiting =
     useLibraryStore.getState().queue.filter((change) => change.id === id).length <= 1;

@@ -2,7 +2,7 @@
 import { COUNTRY_BOX, toRadians } from '@local-experiences/domain';
 
 const TILE_SIZE = 256;
-export const ZOOMS = { least: 4, town: 11, street: 15, most: 18 };
+export const ZOOMS = { least: 4, town: 11, suburb: 13, most: 18 };
 
 const worldSize = (zoom) => TILE_SIZE * 2 ** zoom;
 const clamp = (value, min, max) => Math.min(max, Math.max(min, value));

@@ -26,8 +26,8 @@ function start(settings, args) {
 export const runCommand = (settings, ...args) => start(settings, args).ended;
 
 /** `serve` in a process of its own: `{url, stop(signal)}`. */
-export async function startServerProcess(settings) {
-  const run = start(settings, ['serve']);
+export async function startServerProcess(settings, ...options) {
+  const run = start(settings, ['serve', ...options]);
   const url = await new Promise((resolve, reject) => {
     run.child.stdout.on('data', () => {
       const port = /Serving at \S+:(\d+)/.exec(run.output)?.[1];

@@ -1,69 +1,125 @@
+import { createHash } from 'node:crypto';
 import { readFileSync, readdirSync } from 'node:fs';
 import {
-  BIG_CITIES,
+  AUDIENCE_TAGS,
   BUDGETS,
-  CATEGORIES,
+  CATEGORY_TAGS,
+  COUNTRY_BOX,
   HOUR_MS,
-  TAGS,
+  TOWNS,
   toOccurrence,
   toWords,
 } from '@local-experiences/domain';
+import { parse } from 'csv-parse/sync';
 import { Catalogue } from '../../src/catalogue/Catalogue.js';
 
 export const SYNTHETIC_NOW = Date.parse('2027-01-06T10:00+02:00');
 
 const LISTINGS = new URL('../../samples/listings/', import.meta.url);
-const sampleText = readdirSync(LISTINGS)
+const SAMPLES = readdirSync(LISTINGS)
   .sort()
-  .map((name) => readFileSync(new URL(name, LISTINGS), 'utf8'));
-const WORDS = toWords(sampleText.join(' ')).filter((word) => /^[a-z]{3,}$/.test(word));
+  .flatMap((name) => parse(readFileSync(new URL(name, LISTINGS)), { columns: true }));
+const TITLE_WORDS = SAMPLES.flatMap(({ title }) => toWords(title)).filter(
+  (word) => word.length > 2,
+);
+const SYLLABLES =
+  'ba be bos da dal e fon ga ha in ka klo la lu ma mo na ndi o pa ri sa si ta thu u va we ya zi'.split(
+    ' ',
+  );
+const CATEGORY_MIX = 'food food food outdoor outdoor family culture nightlife market event'.split(
+  ' ',
+);
+const HOURS_IN_90_DAYS = 2160;
 
-/** A seeded catalogue clustered on the big cities, with titles in the samples' words, and ways to make queries for it. */
-export function syntheticCatalogue(size) {
-  let state = 2027;
+/** Seeded choices. Places follow the towns' sizes by Zipf's law, and words the samples' titles or made-up names. */
+export function seededChoices(seed) {
+  let state = seed;
   const random = () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
   const below = (limit) => Math.floor(random() * limit);
   const pick = (values) => values[below(values.length)];
-  const word = () => pick(WORDS);
-  const point = () => {
-    if (random() < 0.2) return { lat: -34 + random() * 11, lng: 18 + random() * 14 };
-    const { lat, lng } = BIG_CITIES[Math.floor(random() ** 2 * BIG_CITIES.length)];
-    return { lat: lat + (random() - random()) * 0.3, lng: lng + (random() - random()) * 0.3 };
-  };
+  const word = () =>
+    random() < 0.7 ? pick(TITLE_WORDS) : pick(SYLLABLES) + pick(SYLLABLES) + pick(SYLLABLES);
+  function place() {
+    const rank = Math.floor((TOWNS.length + 2) ** random() * 2) % TOWNS.length;
+    const town = TOWNS[Math.max(0, rank - 2)];
+    const spread = random() < 0.1 ? 0.6 : 0.3 / (rank + 1) ** 0.35;
+    const near = (degrees, min, max) =>
+      Number(Math.min(max, Math.max(min, degrees + (random() - random()) * spread)).toFixed(5));
+    return {
+      town,
+      lat: near(town.lat, COUNTRY_BOX.south, COUNTRY_BOX.north),
+      lng: near(town.lng, COUNTRY_BOX.west, COUNTRY_BOX.east),
+    };
+  }
+  function point() {
+    const { lat, lng } = place();
+    return { lat, lng };
+  }
+  return { random, below, pick, word, place, point };
+}
 
-  const catalogue = new Catalogue();
+/** Published experiences, the same on every call, with dates over the 90 days from `now`. */
+export function* syntheticExperiences(size, now = SYNTHETIC_NOW) {
+  const { random, below, pick, word, place } = seededChoices(2027);
   for (let number = 0; number < size; number++) {
-    const category = pick(CATEGORIES);
-    const start = SYNTHETIC_NOW + below(2000) * HOUR_MS;
+    const hash = createHash('sha256').update(String(number)).digest('hex');
+    const { town, lat, lng } = place();
+    const category = pick(CATEGORY_MIX);
+    const start = (Math.floor(now / HOUR_MS) + below(HOURS_IN_90_DAYS)) * HOUR_MS;
     const times = {
       opens: `0${6 + below(4)}:${pick(['00', '30'])}`,
       closes: `${14 + below(10)}:00`,
     };
-    catalogue.apply({
-      ...point(),
-      id: `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`,
-      title: `${word()} ${word()} ${word()}`,
-      status: 'published',
-      category,
+    const weekdays = ['event', 'market'].includes(category)
+      ? []
+      : [1, 2, 3, 4, 5, 6, 0].filter(() => random() < 0.85);
+    yield {
+      id: hash.slice(0, 32).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-'),
+      title: Array.from({ length: 2 + below(3) }, word)
+        .join(' ')
+        .replace(/\b./g, (letter) => letter.toUpperCase()),
+      description: pick(SAMPLES).description,
+      address: `${1 + below(200)} ${word()} Road`,
+      ...{ lat, lng, town: town.name, province: town.province, category },
       budget: pick(BUDGETS),
-      tags: [pick(TAGS), pick(TAGS)],
+      tags: [pick(CATEGORY_TAGS[category]), pick(AUDIENCE_TAGS)],
+      ...{ status: 'published', isSample: false, editedInApp: false },
       isHiddenGem: random() < 0.1,
-      thumbsCount: below(50),
-      hours:
-        category === 'event'
-          ? []
-          : [0, 1, 2, 3, 4, 5, 6]
-              .filter(() => random() < 0.85)
-              .map((weekday) => ({ weekday, ...times })),
+      thumbsCount: 0,
+      hours: weekdays.map((weekday) => ({ weekday, ...times })),
       occurrences:
         category === 'event'
           ? [toOccurrence({ start, end: start + (1 + below(8)) * HOUR_MS })]
           : [],
       repeats:
-        category === 'market' ? [{ weekday: below(7), week: pick([null, 1, -1]), ...times }] : [],
-      photos: [],
-    });
+        category === 'market'
+          ? [
+              {
+                weekday: pick([5, 6, 6, 0]),
+                ...times,
+                week: pick([null, null, 1, -1]),
+                from: null,
+                until: null,
+                except: [],
+              },
+            ]
+          : [],
+      photos: [
+        {
+          storagePath: hash.slice(32, 56),
+          width: 1280,
+          height: 853,
+          thumbhash: btoa(hash.slice(0, 23)),
+          credit: null,
+        },
+      ],
+    };
   }
+}
+
+export function syntheticCatalogue(size) {
+  const catalogue = new Catalogue();
+  for (const experience of syntheticExperiences(size)) catalogue.apply(experience);
   catalogue.table.settle();
-  return { catalogue, pick, point, word };
+  return { catalogue, ...seededChoices(size) };
 }

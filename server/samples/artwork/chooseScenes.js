@@ -8,6 +8,8 @@ const TAG_COSTS = [30, 38];
 const CARDS_SEEN = 30;
 /** What a shared scene costs, for each list that shows the two cards this many places apart. */
 const clashCost = (gap) => 1 / gap ** 2;
+const SAME_RAIL_M = 60_000;
+const RAIL_CLASH_COST = 25;
 /** Later passes let early listings react to the choices made after them. */
 const PASSES = 3;
 
@@ -41,6 +43,14 @@ function clashCosts(listings) {
         add(later, card, clashCost(between + 1));
       });
     });
+  }
+  // The weekend rail puts a city's events side by side, in any order.
+  const events = [...listings.keys()].filter((index) => listings[index].category === 'event');
+  for (const from of events) {
+    for (const to of events) {
+      if (from !== to && metresBetween(listings[from], listings[to]) < SAME_RAIL_M)
+        add(from, to, RAIL_CLASH_COST);
+    }
   }
   return costs;
 }

@@ -13,7 +13,7 @@ const BODY_LIMIT = '256kb';
 function reply(res, result) {
   if (result === undefined) return res.writeHead(204).end();
   res.setHeader('Content-Type', 'application/json; charset=utf-8');
-  res.end(typeof result === 'string' ? result : JSON.stringify(result));
+  res.end(typeof result === 'string' || Buffer.isBuffer(result) ? result : JSON.stringify(result));
 }
 
 function answer({ method, path, schema, handle, changesCatalogue }, resources) {

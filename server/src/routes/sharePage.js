@@ -6,9 +6,9 @@ import { readShared } from '../services/collections.js';
 const STYLE = `
   :root { color-scheme: light dark; --header: #912338; --accent: #912338; --muted: #666; --line: #eee; }
   @media (prefers-color-scheme: dark) { :root { --header: #5c1624; --accent: #f08fa0; --muted: #b3adaf; --line: #332e30; } }
-  body { margin: 0 auto; max-width: 560px; font: 15px/1.4 Inter, system-ui, sans-serif; overflow-wrap: anywhere; }
+  body { background: Canvas; margin: 0 auto; max-width: 560px; font: 15px/1.4 Inter, system-ui, sans-serif; overflow-wrap: anywhere; }
   header { padding: 24px 16px 16px; background: var(--header); color: #fff; }
-  h1, h2, p { margin: 0; } h2 { font-size: 17px; }
+  h1, h2, p { margin: 0; } h1 { font-size: 26px; } h2 { font-size: 16px; }
   a { color: inherit; text-decoration: none; }
   nav { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 16px; }
   nav a { padding: 12px 16px; border: 1px solid #fff; border-radius: 12px; font-weight: 600; }

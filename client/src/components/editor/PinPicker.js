@@ -1,6 +1,7 @@
+import { closestTown, formatDistance } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { Text, View, useWindowDimensions } from 'react-native';
 import Button from '../Button';
 import Icon from '../Icon';
 import Sheet from '../Sheet';
@@ -9,14 +10,15 @@ import MapCanvas from '../map/MapCanvas';
 /** The pin stays in the middle, and the map moves under it. */
 export default function PinPicker({ start, onPlace, onClose }) {
   const [camera, setCamera] = useState(start);
-  const height = useWindowDimensions().height * 0.55;
+  const height = useWindowDimensions().height * 0.5;
+  const { town, distanceM } = closestTown(camera);
   const footer = (
-    <Button
-      className="mx-4 mt-3"
-      icon="location"
-      label="Place the pin here"
-      onPress={() => onPlace(camera)}
-    />
+    <View className="gap-2 px-4 pt-2">
+      <Text className="font-regular text-[13px] text-muted">
+        {formatDistance(distanceM)} from the middle of {town.name}
+      </Text>
+      <Button icon="location" label="Place the pin here" onPress={() => onPlace(camera)} />
+    </View>
   );
   return (
     <Sheet isOpen isFixed title="Move the map under the pin" footer={footer} onClose={onClose}>

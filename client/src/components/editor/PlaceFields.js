@@ -19,7 +19,7 @@ export default function PlaceFields({ form, field, onChange }) {
   const pin = { lat: Number(form.lat), lng: Number(form.lng) };
   const hasPin = isInBox(pin, COUNTRY_BOX);
   const start = hasPin
-    ? { ...pin, zoom: ZOOMS.street }
+    ? { ...pin, zoom: ZOOMS.suburb }
     : location
       ? { ...location, zoom: ZOOMS.town }
       : WHOLE_COUNTRY;

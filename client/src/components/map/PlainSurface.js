@@ -25,7 +25,7 @@ export default function PlainSurface({ camera, size, markers, location, onMove, 
       {...handlers}
     >
       <Land camera={shown} size={size} />
-      <TownNames camera={shown} size={size} />
+      <TownNames camera={shown} size={size} markers={markers} />
       {location && (
         <View
           testID="active-location"

@@ -6,10 +6,12 @@ import { toScreen, viewportOf } from '../../utils/mapCamera';
 const MOST_NAMES = 14;
 const NAME_BOX = { width: 130, height: 44 };
 const CLEAR_OF_MARKER = 22;
+const NAME_MIDDLE = CLEAR_OF_MARKER + 8;
 
-/** The largest towns in view whose names do not cover each other. */
-export default function TownNames({ camera, size }) {
+/** The largest towns in view whose names nothing covers. */
+export default function TownNames({ camera, size, markers }) {
   const [west, south, east, north] = viewportOf(camera, size);
+  const spots = markers.map((marker) => toScreen(marker, camera, size));
   const names = [];
   for (const town of TOWNS) {
     if (names.length === MOST_NAMES) break;
@@ -17,7 +19,10 @@ export default function TownNames({ camera, size }) {
     const { x, y } = toScreen(town, camera, size);
     const covers = (other) =>
       Math.abs(other.x - x) < NAME_BOX.width && Math.abs(other.y - y) < NAME_BOX.height;
-    if (!names.some(covers)) names.push({ town, x, y });
+    const isOverName = (spot) =>
+      Math.abs(spot.x - x) < NAME_BOX.width / 2 &&
+      Math.abs(spot.y - y - NAME_MIDDLE) < CLEAR_OF_MARKER;
+    if (!names.some(covers) && !spots.some(isOverName)) names.push({ town, x, y });
   }
   return names.map(({ town, x, y }) => (
     <Text
@@ -33,4 +38,8 @@ export default function TownNames({ camera, size }) {
   ));
 }
 
-TownNames.propTypes = { camera: PropTypes.object.isRequired, size: PropTypes.object.isRequired };
+TownNames.propTypes = {
+  camera: PropTypes.object.isRequired,
+  markers: PropTypes.array.isRequired,
+  size: PropTypes.object.isRequired,
+};
