@@ -5,7 +5,7 @@ const SEARCH_THROUGH_A_WEEK = `
   const { catalogue, pick, point } = syntheticCatalogue(500);
   const dates = [{ date: 'today' }, { date: 'weekend' }, { openNow: true }, { from: '2027-01-30', to: '2027-01-30' }];
   for (let hour = 0; hour < 168; hour++) {
-    console.log(catalogue.search({ ...point(), ...pick(dates), limit: 3 }, SYNTHETIC_NOW + hour * 3_600_000));
+    process.stdout.write(catalogue.search({ ...point(), ...pick(dates), limit: 3 }, SYNTHETIC_NOW + hour * 3_600_000));
   }`;
 
 const repliesIn = (TZ) =>

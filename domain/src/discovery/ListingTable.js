@@ -1,7 +1,8 @@
 import { TextIndex } from '../search/TextIndex.js';
+import { CATEGORIES } from '../taxonomy.js';
 import { toUnitVector } from './Circle.js';
 import { TimetablePool } from './TimetablePool.js';
-import { kindOf, tagBitsOf } from './facets.js';
+import { KINDS, kindOf, tagBitsOf } from './facets.js';
 
 /** Each column's array type, and how many values it has for a slot. */
 const COLUMNS = {
@@ -19,11 +20,24 @@ const COLUMNS = {
 
 const NO_TIMETABLE = -1;
 
+/** The parts of a table that questions are often confined to, each as a test on a slot. */
+export const LAYERS = {
+  all: () => true,
+  dated: (table, slot) => table.hasDates[slot] === 1,
+  gems: (table, slot) => KINDS[table.kinds[slot]].isHiddenGem,
+  ...Object.fromEntries(
+    CATEGORIES.map((category) => [
+      category,
+      (table, slot) => KINDS[table.kinds[slot]].category === category,
+    ]),
+  ),
+};
+
 /**
  * What discovery needs to know of each listing, in compact columns. A listing keeps one slot, its
  * row number, for the table's life.
  *
- * `slotsInCircle` and `slotsInBox` give the candidates for a question. Here that is every slot; a subclass may
+ * A `layer` gives the candidates for a question. Here that is every slot; a subclass may
  * narrow them with a spatial index, as long as it leaves out no slot that could match.
  */
 export class ListingTable {
@@ -97,13 +111,9 @@ export class ListingTable {
     return this.allSlots.subarray(0, this.size);
   }
 
-  /** Given `{west, south, east, north}`. */
-  slotsInBox() {
-    return this.everySlot();
-  }
-
-  /** Given a Circle. */
-  slotsInCircle() {
-    return this.everySlot();
+  /** `{size, slotsInCircle(circle), slotsInBox(box)}` for one of LAYERS. */
+  layer() {
+    const everySlot = () => this.everySlot();
+    return { size: this.size, slotsInCircle: everySlot, slotsInBox: everySlot };
   }
 }

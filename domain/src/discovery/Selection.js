@@ -5,30 +5,21 @@ import { windowFor } from '../time/windows.js';
 import { Circle } from './Circle.js';
 import { acceptedKinds, tagBitsOf } from './facets.js';
 
+/** 1 for each hidden slot, or null with none. */
 function hiddenSlots(table, ids = []) {
   if (ids.length === 0) return null;
-  const slots = table.text.emptySet();
+  const flags = new Uint8Array(table.size);
   for (const id of ids) {
-    if (table.slotsById.has(id)) slots.add(table.slotsById.get(id));
+    if (table.slotsById.has(id)) flags[table.slotsById.get(id)] = 1;
   }
-  return slots;
-}
-
-/** The slots of a bit set in the array type that every scan uses, which keeps the scans fast. */
-function listSlots(slotSet) {
-  const slots = new Uint32Array(slotSet.size());
-  let count = 0;
-  slotSet.forEach((slot) => {
-    slots[count++] = slot;
-  });
-  return slots;
+  return flags;
 }
 
 /** The part of a query that its variations share: the hides, and the matches for its text. */
 function resolve(table, { q = '', hideId }) {
   const words = toWords(q);
   const named = words.length > 0 ? table.text.nameMatches(words) : null;
-  return { words, hidden: hiddenSlots(table, hideId), named, textSlots: named && listSlots(named) };
+  return { words, hidden: hiddenSlots(table, hideId), named, textSlots: named };
 }
 
 /**
@@ -60,13 +51,20 @@ export class Selection {
   similar() {
     const { words, named } = this.resolved;
     if (!named) return null;
-    const textSlots = listSlots(this.table.text.similarMatches(words).difference(named));
+    const textSlots = this.table.text.similarMatches(words, named);
     return new Selection(this.table, this.query, this.now, { ...this.resolved, textSlots });
   }
 
   /** Every slot that has the text and tags and may be in reach. Valid until slots are next asked for. */
   candidates() {
-    return this.withTags(this.textSlots ?? this.table.slotsInCircle(this.circle));
+    return this.withTags(this.textSlots ?? this.table.layer('all').slotsInCircle(this.circle));
+  }
+
+  /** The smallest layer that holds every match. */
+  narrowestLayer() {
+    const { category, hiddenGem } = this.query;
+    if (hiddenGem) return 'gems';
+    return category?.length === 1 ? category[0] : 'all';
   }
 
   withTags(slots) {
@@ -96,7 +94,7 @@ export class Selection {
     const { table, now } = this;
     return (
       table.listedUntil[slot] > now &&
-      (this.hidden === null || !this.hidden.has(slot)) &&
+      (this.hidden === null || this.hidden[slot] === 0) &&
       (this.windowVerdicts === null || this.windowRank(slot) !== NO_MATCH) &&
       (this.openVerdicts === null ||
         this.openVerdicts.rankOf(table.timetableIds[slot], now) !== NO_MATCH)

@@ -4,7 +4,7 @@
  */
 import { BUDGETS, CATEGORIES, TAGS } from '../taxonomy.js';
 
-const KINDS = CATEGORIES.flatMap((category) =>
+export const KINDS = CATEGORIES.flatMap((category) =>
   BUDGETS.flatMap((budget) =>
     [false, true].map((isHiddenGem) => ({ category, budget, isHiddenGem })),
   ),
@@ -30,12 +30,17 @@ const passesBudget = (kind, filters) => allows(filters.budget, kind.budget);
 const passesTheRest = (kind, filters) =>
   (kind.isHiddenGem || !filters.hiddenGem) && !filters.hideCategory?.includes(kind.category);
 
+const EVERY_KIND = KINDS.map(() => true);
+
 /** For each kind, whether the filters accept it. */
-export const acceptedKinds = (filters) =>
-  KINDS.map(
+export function acceptedKinds(filters) {
+  const { category, budget, hiddenGem, hideCategory } = filters;
+  if (!category && !budget && !hiddenGem && !hideCategory) return EVERY_KIND;
+  return KINDS.map(
     (kind) =>
       passesCategory(kind, filters) && passesBudget(kind, filters) && passesTheRest(kind, filters),
   );
+}
 
 const zeroes = (values) => {
   const counts = Object.fromEntries(values.map((value) => [value, 0]));
@@ -48,8 +53,7 @@ const noBudgets = zeroes(BUDGETS);
 export class FacetTally {
   constructor() {
     this.byKind = new Array(KINDS.length).fill(0);
-    // How often each byte of the tag bits has each value. Unlike a loop over bits, it needs no branch.
-    this.byTagByte = new Int32Array(8 * 256);
+    this.byTag = new Array(TAGS.length).fill(0);
   }
 
   /** For an item that passes every filter, leaving its kind aside. */
@@ -59,19 +63,9 @@ export class FacetTally {
 
   /** For an item that passes every filter. */
   addTags(low, high) {
-    const { byTagByte } = this;
-    for (let byte = 0; byte < 4; byte++) {
-      byTagByte[(byte << 8) | ((low >>> (byte * 8)) & 255)]++;
-      byTagByte[((byte + 4) << 8) | ((high >>> (byte * 8)) & 255)]++;
-    }
-  }
-
-  countOfTag(index) {
-    const bit = 1 << (index & 7);
-    let count = 0;
-    for (let value = bit; value < 256; value = (value + 1) | bit)
-      count += this.byTagByte[((index >> 3) << 8) | value];
-    return count;
+    const { byTag } = this;
+    for (let bits = low; bits !== 0; bits &= bits - 1) byTag[31 - Math.clz32(bits & -bits)]++;
+    for (let bits = high; bits !== 0; bits &= bits - 1) byTag[63 - Math.clz32(bits & -bits)]++;
   }
 
   /** `{total, counts}`. A tag that no match has is left out. */
@@ -91,7 +85,7 @@ export class FacetTally {
       }
     });
     TAGS.forEach((tag, index) => {
-      const count = total && this.countOfTag(index);
+      const count = this.byTag[index];
       if (count > 0) counts.tag[tag] = count;
     });
     return { total, counts };

@@ -1,26 +1,45 @@
-import { nearestFirst, reachInMetres } from '../distance.js';
+import { reachInMetres } from '../distance.js';
 import { MATCHES_BY_HOURS } from '../time/timetable.js';
 import { Selection } from './Selection.js';
-import { hitFor, keepBest } from './Shortlist.js';
-import { PAGE_SIZE, nearest, toPage } from './nearest.js';
+import { PAGE_SIZE, nearest, shortlistOf, toPage } from './nearest.js';
 import { RAILS, RAIL_SIZE } from './rails.js';
 
 const NEARBY = { radiusKm: 5, limit: 10 };
 
-const soonestFirst = (a, b) => a.start - b.start || nearestFirst(a, b);
-
-function weekendRail(selection) {
-  const { table, circle } = selection;
-  const slots = selection.candidates();
-  const dated = [];
+/** The dated matches in reach, as a Map from each of the soonest starts to its slots. */
+function datedByStart(selection) {
+  const slots = selection.withTags(selection.table.layer('dated').slotsInCircle(selection.circle));
+  const byStart = new Map();
   let latestStart = Infinity;
+  let count = 0;
   for (let i = 0; i < slots.length; i++) {
     const slot = slots[i];
-    if (!table.hasDates[slot] || !selection.accepts(slot)) continue;
+    if (!selection.acceptsKind(slot) || selection.table.timetableIds[slot] < 0) continue;
     const start = selection.windowRank(slot);
-    if (start === MATCHES_BY_HOURS || start > latestStart) continue;
-    keepBest(dated, Object.assign(hitFor(circle, slot), { start }), RAIL_SIZE, soonestFirst);
-    if (dated.length === RAIL_SIZE) latestStart = dated[RAIL_SIZE - 1].start;
+    if (start >= MATCHES_BY_HOURS || start > latestStart || !selection.accepts(slot)) continue;
+    if (byStart.has(start)) byStart.get(start).push(slot);
+    else byStart.set(start, [slot]);
+
+    // Once the earlier starts fill the rail, the latest is not needed.
+    if (++count <= RAIL_SIZE) continue;
+    if (latestStart === Infinity) latestStart = Math.max(...byStart.keys());
+    if (count - byStart.get(latestStart).length < RAIL_SIZE) continue;
+    count -= byStart.get(latestStart).length;
+    byStart.delete(latestStart);
+    latestStart = Math.max(...byStart.keys());
+  }
+  return byStart;
+}
+
+function weekendRail(selection) {
+  const dated = [];
+  for (const [, slots] of [...datedByStart(selection)].sort(([a], [b]) => a - b)) {
+    if (dated.length === RAIL_SIZE) break;
+    dated.push(
+      ...shortlistOf(selection, Uint32Array.from(slots), selection.circle, {
+        limit: RAIL_SIZE - dated.length,
+      }).toHits(),
+    );
   }
   if (dated.length === RAIL_SIZE) return dated;
 
@@ -38,7 +57,7 @@ function nearYouRail(selection, firstHits) {
 
 /** A page of the feed as hits: `{items, nextAfter}`, and on the first page `rails` and `nearestM`. */
 export function findFeed(table, query, now) {
-  const { limit = PAGE_SIZE, after } = query;
+  const { limit = PAGE_SIZE, cursor: after } = query;
   const selection = new Selection(table, query, now);
   const hits = nearest(selection, { limit: limit + 1, after });
   const page = toPage(hits, limit);

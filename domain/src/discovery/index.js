@@ -1,5 +1,5 @@
 export { CachedCatalogue } from './CachedCatalogue.js';
-export { ListingTable } from './ListingTable.js';
+export { LAYERS, ListingTable } from './ListingTable.js';
 export { findTiles } from './browse.js';
 export { findFeed, findNearby } from './feed.js';
 export { findMarkers, toPin } from './markers.js';

@@ -1,4 +1,4 @@
-import { COUNTRY_BOX, isInBox, toRadians } from '../distance.js';
+import { COUNTRY_BOX, toRadians } from '../distance.js';
 import { Selection } from './Selection.js';
 
 const TILE_PX = 256;
@@ -63,14 +63,18 @@ class Group {
 
 function groupByCell(selection, box, { perLng, perLat, firstColumn, firstRow, columns }) {
   const { table } = selection;
-  const slots = selection.withTags(selection.textSlots ?? table.slotsInBox(box));
+  const { points } = table;
+  const { west, south, east, north } = box;
+  const slots = selection.withTags(
+    selection.textSlots ?? table.layer(selection.narrowestLayer()).slotsInBox(box),
+  );
   const cells = new Array(MOST_CELLS).fill(null);
   for (let i = 0; i < slots.length; i++) {
     const slot = slots[i];
-    if (!selection.accepts(slot)) continue;
-    const point = table.pointAt(slot);
-    if (!isInBox(point, box)) continue;
-    const { lat, lng } = point;
+    const lat = points[slot * 2];
+    const lng = points[slot * 2 + 1];
+    if (lat < south || lat > north || lng < west || lng > east || !selection.accepts(slot))
+      continue;
     const cell =
       (Math.floor(lat * perLat) - firstRow) * columns + Math.floor(lng * perLng) - firstColumn;
     const group = (cells[cell] ??= new Group(slot, lat, lng));

@@ -3,20 +3,21 @@ import { Shortlist } from './Shortlist.js';
 
 export const PAGE_SIZE = 20;
 
-const FIRST_RING_M = 400;
+const FIRST_RING_M = 1000;
 
-function shortlistOf(selection, slots, circle, { limit, after, passes }) {
+/** Given `{limit, after, passes}`, as for `nearest`. */
+export function shortlistOf(selection, slots, circle, { limit, after, passes }) {
   const shortlist = new Shortlist(circle, limit, after);
   for (let i = 0; i < slots.length; i++) {
     const slot = slots[i];
+    const gap = circle.gapTo(slot);
     if (
+      shortlist.wants(gap) &&
       selection.acceptsKind(slot) &&
-      shortlist.wants(circle.gapTo(slot)) &&
       selection.acceptsDetails(slot) &&
       (passes === undefined || passes(slot))
-    ) {
-      shortlist.offer(slot);
-    }
+    )
+      shortlist.offer(slot, gap);
   }
   return shortlist;
 }
@@ -27,17 +28,22 @@ function shortlistOf(selection, slots, circle, { limit, after, passes }) {
  */
 export function nearest(selection, options) {
   const { table, circle, textSlots } = selection;
-  if (textSlots) return shortlistOf(selection, selection.candidates(), circle, options).hits;
+  if (textSlots) return shortlistOf(selection, selection.candidates(), circle, options).toHits();
 
   // Look in a widening circle, so that a full list in a city never touches the rest of the country.
+  const layer = table.layer(selection.narrowestLayer());
+  const startM = options.after?.distanceM ?? 0;
   for (let ringM = FIRST_RING_M; ;) {
-    const reachM = (options.after?.distanceM ?? 0) + ringM;
-    const part = reachM < circle.reachM ? new Circle(table, circle.origin, reachM) : circle;
-    const slots = table.slotsInCircle(part);
-    const scanned = slots.length === table.size ? circle : part;
-    const { hits, isFull } = shortlistOf(selection, selection.withTags(slots), scanned, options);
-    if (isFull || scanned === circle) return hits;
-    ringM *= hits.length === 0 ? 4 : 2;
+    const part =
+      startM + ringM < circle.reachM ? new Circle(table, circle.origin, startM + ringM) : circle;
+    const slots = layer.slotsInCircle(part);
+    const scanned = slots.length >= layer.size ? circle : part;
+    const shortlist = shortlistOf(selection, selection.withTags(slots), scanned, options);
+    if (shortlist.isFull || scanned === circle) return shortlist.toHits();
+    ringM =
+      slots.length > layer.size / 4
+        ? Infinity
+        : ringM * (shortlist.slots.length * 4 < options.limit ? 4 : 2);
   }
 }
 

@@ -19,9 +19,9 @@ export function survey(selection, { limit, after }) {
     tally.addKind(table.kinds[slot]);
     if (!selection.acceptsKind(slot)) continue;
     tally.addTags(table.tagBits[slot * 2], table.tagBits[slot * 2 + 1]);
-    if (shortlist.wants(gap)) shortlist.offer(slot);
+    if (shortlist.wants(gap)) shortlist.offer(slot, gap);
   }
-  return { hits: shortlist.hits, tally };
+  return { hits: shortlist.toHits(), tally };
 }
 
 function countByDate(selection) {
@@ -31,13 +31,13 @@ function countByDate(selection) {
 
 /** A page of search results as hits: `{items, nextAfter, similar, total, counts, suggestion}`. */
 export function findMatches(table, query, now) {
-  const { limit = PAGE_SIZE, after } = query;
+  const { limit = PAGE_SIZE, cursor: after } = query;
   const selection = new Selection(table, query, now);
   const { hits, tally } = survey(selection, { limit: limit + 1, after });
   const { total, counts } = tally.summarise(query);
   if (query.dateCounts) counts.date = countByDate(selection);
 
-  const similarSelection = after ? null : selection.similar();
+  const similarSelection = after || query.similar === false ? null : selection.similar();
   const { items, nextAfter } = toPage(hits, limit);
   return {
     items,

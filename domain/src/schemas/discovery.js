@@ -91,7 +91,14 @@ export const feedQuerySchema = z.object({
 });
 
 export const searchQuerySchema = z
-  .object({ ...place, ...filters, ...hides, ...paging, dateCounts: flag('dateCounts') })
+  .object({
+    ...place,
+    ...filters,
+    ...hides,
+    ...paging,
+    dateCounts: flag('dateCounts'),
+    similar: flag('similar'),
+  })
   .check(checkDateRange);
 
 export const browseQuerySchema = z.object({ ...place, ...hides });

@@ -1,5 +1,5 @@
-import { TypedFastBitSet } from 'typedfastbitset';
 import { CATEGORY_LABELS, TAG_LABELS } from '../taxonomy.js';
+import { SlotAlgebra } from './SlotAlgebra.js';
 import { WordIndex } from './WordIndex.js';
 import { likelySpellings } from './misspelling.js';
 import { toTerms } from './synonyms.js';
@@ -16,13 +16,12 @@ const TAXONOMY_WORDS = new Map(
   ]),
 );
 
-const labelWords = ({ category, tags = [], town }) => [
+export const labelWords = ({ category, tags = [], town }) => [
   ...new Set([category, ...tags].flatMap((value) => TAXONOMY_WORDS.get(value) ?? [])),
   ...toWords(town ?? ''),
 ];
 
 const splitWords = (text) => (text ? text.split(' ') : []);
-const intersectAll = (sets) => sets.reduce((common, set) => common.intersection(set));
 
 const startsAtAWord = (words, runTogether) =>
   words.some(
@@ -34,10 +33,12 @@ export class TextIndex {
   constructor() {
     this.titles = { index: new WordIndex(), textBySlot: [] };
     this.labels = { index: new WordIndex(), textBySlot: [] };
+    this.algebra = new SlotAlgebra();
   }
 
   /** Slots are first used in order from 0. */
   put(slot, listing) {
+    this.algebra.makeRoomFor(slot);
     for (const [{ index, textBySlot }, words] of [
       [this.titles, toWords(listing.title)],
       [this.labels, labelWords(listing)],
@@ -54,8 +55,10 @@ export class TextIndex {
     this.put(slot, { title: '' });
   }
 
-  emptySet() {
-    return TypedFastBitSet.fromWords(new Uint32Array((this.titles.textBySlot.length + 32) >>> 5));
+  /** Does now the work that the next look-up would. */
+  settle() {
+    this.titles.index.settle();
+    this.labels.index.settle();
   }
 
   /**
@@ -63,70 +66,68 @@ export class TextIndex {
    * together, starting at a word.
    */
   nameMatches(queryWords) {
+    const { algebra } = this;
     const { index, textBySlot } = this.titles;
-    const starting = (text, set = this.emptySet()) => index.collect(index.startingWith(text), set);
-    const matches = intersectAll([...new Set(queryWords)].map((word) => starting(word)));
-
+    const starting = (text) => index.slotsOf(index.startingWith(text));
     const runTogether = queryWords.join('');
-    if (queryWords.length > 1) starting(runTogether, matches);
+    const matches = [algebra.allOf([...new Set(queryWords)].map(starting))];
+    if (queryWords.length > 1) matches.push(starting(runTogether));
+
     for (const firstWord of index.leading(runTogether)) {
       const rest = runTogether.slice(firstWord.length);
       const nextWords = index.startingWith(rest).concat(index.leading(rest));
-      if (nextWords.length === 0) continue;
-      index
-        .collect([firstWord], this.emptySet())
-        .intersection(index.collect(nextWords, this.emptySet()))
-        .difference(matches)
-        .forEach((slot) => {
-          if (startsAtAWord(splitWords(textBySlot[slot]), runTogether)) matches.add(slot);
-        });
+      const [withBoth] = algebra.allOf([index.slotsOf([firstWord]), index.slotsOf(nextWords)]);
+      matches.push([
+        (withBoth ?? []).filter((slot) => startsAtAWord(splitWords(textBySlot[slot]), runTogether)),
+      ]);
     }
-    return matches;
+    return algebra.anyOf([].concat(...matches));
   }
 
-  /** The slots that loosely match every term of the query. Name matches may be among them. */
-  similarMatches(queryWords) {
-    const matchesByTerm = toTerms(queryWords).map(({ words, synonyms }) => {
-      const matches = intersectAll(words.map((word) => this.typedWordMatches(word)));
-      for (const phrase of synonyms) {
-        if (phrase.length === 1) this.synonymMatches(phrase[0], matches);
-        else matches.union(intersectAll(phrase.map((word) => this.synonymMatches(word))));
-      }
-      return matches;
-    });
-    return matchesByTerm.length > 0 ? intersectAll(matchesByTerm) : this.emptySet();
+  /** The slots that loosely match every term of the query, other than those `named`. */
+  similarMatches(queryWords, named) {
+    const { algebra } = this;
+    const matchesByTerm = toTerms(queryWords).map(({ words, synonyms }) =>
+      algebra
+        .allOf(words.map((word) => this.typedWordMatches(word)))
+        .concat(
+          ...synonyms.map((phrase) =>
+            algebra.allOf(phrase.map((word) => this.synonymMatches(word))),
+          ),
+        ),
+    );
+    return algebra.anyOf(algebra.allOf(matchesByTerm), [named]);
   }
 
   typedWordMatches(word) {
     const titles = this.titles.index;
     const labels = this.labels.index;
-    const titleWords = titles.startingWith(word);
-    const matches = titles.collect(titleWords, this.emptySet());
-    if (word.length >= SHORTEST_LABEL_PREFIX) labels.collect(labels.startingWith(word), matches);
-    if (word.length >= SHORTEST_FRAGMENT) titles.collect(titles.containing(word), matches);
+    const starting = titles.startingWith(word);
+    let titleWords = word.length >= SHORTEST_FRAGMENT ? titles.containing(word) : starting;
+    let labelled = word.length >= SHORTEST_LABEL_PREFIX ? labels.startingWith(word) : [];
 
-    if (!titleWords.some((titleWord) => titles.isUsed(titleWord))) {
-      for (const index of [titles, labels]) {
-        index.collect(likelySpellings(word, index.startingWith(word[0])), matches);
-      }
+    if (!starting.some((titleWord) => titles.isUsed(titleWord))) {
+      titleWords = titleWords.concat(likelySpellings(word, titles.startingWith(word[0])));
+      labelled = labelled.concat(likelySpellings(word, labels.startingWith(word[0])));
       if (word.length > SHORTEST_FRAGMENT) {
         // A wrong first letter: "kraft" for "craft".
         const rest = word.slice(1);
-        const rhymes = titles.containing(rest).filter((other) => other.indexOf(rest) <= 1);
-        titles.collect(rhymes, matches);
+        titleWords = titleWords.concat(
+          titles.containing(rest).filter((other) => other.indexOf(rest) <= 1),
+        );
       }
     }
-    return matches;
+    return titles.slotsOf(titleWords).concat(labels.slotsOf(labelled));
   }
 
   /** A synonym counts as a whole word or its plural, or as the end of a compound. */
-  synonymMatches(word, matches = this.emptySet()) {
+  synonymMatches(word) {
     const titles = this.titles.index;
     const forms = [word, `${word}s`];
-    if (word.length >= SHORTEST_FRAGMENT) {
-      const compounds = titles.containing(word).filter((other) => other.endsWith(word));
-      titles.collect(compounds, matches);
-    }
-    return this.labels.index.collect(forms, titles.collect(forms, matches));
+    const compounds =
+      word.length >= SHORTEST_FRAGMENT
+        ? titles.containing(word).filter((other) => other !== word && other.endsWith(word))
+        : [];
+    return titles.slotsOf(forms.concat(compounds)).concat(this.labels.index.slotsOf(forms));
   }
 }

@@ -1,5 +1,13 @@
-const REMEMBERED_FRAGMENTS = 500;
+const GRAM_LENGTH = 3;
+const NONE = [];
 const AFTER_EVERY_LETTER = '\uffff';
+
+function gramsOf(word) {
+  const grams = new Set();
+  for (let at = 0; at + GRAM_LENGTH <= word.length; at++)
+    grams.add(word.slice(at, at + GRAM_LENGTH));
+  return grams;
+}
 
 /** Which slots use each word, and which words start with or contain some text. */
 export class WordIndex {
@@ -7,9 +15,7 @@ export class WordIndex {
     this.slotsByWord = new Map();
     this.sortedWords = [];
     this.unsortedWords = [];
-    // One string of all words, as searching it is far quicker than searching each.
-    this.allWords = ' ';
-    this.wordsByFragment = new Map();
+    this.wordsByGram = new Map();
   }
 
   add(slot, words) {
@@ -38,8 +44,12 @@ export class WordIndex {
     if (words.length === 0) return;
     if (words.length > 100) this.sortedWords = this.sortedWords.concat(words).sort();
     else for (const word of words) this.sortedWords.splice(this.placeOf(word), 0, word);
-    this.allWords += `${words.join(' ')} `;
-    this.wordsByFragment.clear();
+    for (const word of words) {
+      for (const gram of gramsOf(word)) {
+        if (!this.wordsByGram.has(gram)) this.wordsByGram.set(gram, []);
+        this.wordsByGram.get(gram).push(word);
+      }
+    }
     this.unsortedWords = [];
   }
 
@@ -72,28 +82,17 @@ export class WordIndex {
     return words;
   }
 
+  /** For a fragment of three letters or more. Only the words that share its rarest three are read. */
   containing(fragment) {
     this.settle();
-    if (!this.wordsByFragment.has(fragment)) {
-      const { allWords } = this;
-      const words = [];
-      for (let at = allWords.indexOf(fragment); at !== -1;) {
-        const end = allWords.indexOf(' ', at);
-        words.push(allWords.slice(allWords.lastIndexOf(' ', at) + 1, end));
-        at = allWords.indexOf(fragment, end);
-      }
-      if (this.wordsByFragment.size === REMEMBERED_FRAGMENTS) this.wordsByFragment.clear();
-      this.wordsByFragment.set(fragment, words);
-    }
-    return this.wordsByFragment.get(fragment);
+    const sharing = [...gramsOf(fragment)].map((gram) => this.wordsByGram.get(gram) ?? NONE);
+    return sharing
+      .reduce((fewest, words) => (words.length < fewest.length ? words : fewest))
+      .filter((word) => word.includes(fragment));
   }
 
-  /** Adds the slots that use any of `words` to a bit set, and returns it. */
-  collect(words, slotSet) {
-    for (const word of words) {
-      const slots = this.slotsByWord.get(word);
-      if (slots) for (let i = 0; i < slots.length; i++) slotSet.add(slots[i]);
-    }
-    return slotSet;
+  /** For each of `words`, the slots that use it. */
+  slotsOf(words) {
+    return words.map((word) => this.slotsByWord.get(word) ?? NONE);
   }
 }

@@ -119,7 +119,9 @@ export function* syntheticExperiences(size, now = SYNTHETIC_NOW) {
 
 export function syntheticCatalogue(size) {
   const catalogue = new Catalogue();
-  for (const experience of syntheticExperiences(size)) catalogue.apply(experience);
+  const asLoaded = (a, b) => Math.floor(a.lat * 10) - Math.floor(b.lat * 10) || a.lng - b.lng;
+  for (const experience of [...syntheticExperiences(size)].sort(asLoaded))
+    catalogue.apply(experience);
   catalogue.table.settle();
   return { catalogue, ...seededChoices(size) };
 }

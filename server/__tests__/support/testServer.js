@@ -7,6 +7,7 @@ import pg from 'pg';
 import { createApp } from '../../src/app.js';
 import { followCatalogue } from '../../src/catalogue/follow.js';
 import { readConfig } from '../../src/config.js';
+import { createHttpServer } from '../../src/httpServer.js';
 import { createLog } from '../../src/log.js';
 import { openDatabase } from '../../src/data/database.js';
 import { createDiskMediaStore } from '../../src/data/mediaStore.js';
@@ -40,10 +41,9 @@ export async function startTestServer(now, moreSettings) {
   const logLines = [];
   const log = createLog({ write: (line) => logLines.push(line) });
   const { catalogue, catchUp, stop } = await followCatalogue(db, log);
-  const server = createApp({ ...stores, config, log, catalogue, catchUp, now }).listen(
-    0,
-    '127.0.0.1',
-  );
+  const server = createHttpServer(
+    createApp({ ...stores, config, log, catalogue, catchUp, now }),
+  ).listen(0, '127.0.0.1');
   await once(server, 'listening');
 
   const url = `http://127.0.0.1:${server.address().port}`;

@@ -9,6 +9,7 @@ import {
   toPin,
 } from '@local-experiences/domain';
 import { toCursor } from '@local-experiences/domain/schemas';
+import { CardBytes } from './CardBytes.js';
 import { SpatialTable } from './SpatialTable.js';
 import { toCard, toDetails } from './cards.js';
 
@@ -16,64 +17,48 @@ const DATES_ON_DETAIL = 12;
 
 const cursorAfter = (hit) => (hit ? toCursor(hit) : null);
 
-/** Adds fields whose values are JSON already to a plain object's JSON. */
-const withJsonFields = (object, fields) =>
-  `{${Object.entries(fields)
-    .map(([name, json]) => `"${name}":${json},`)
-    .join('')}${JSON.stringify(object).slice(1)}`;
-
-/** The published experiences in memory. Replies are JSON text, joined from cards serialised ahead of time. */
+/** The published experiences in memory. Replies are JSON, as text or bytes. */
 export class Catalogue {
   table = new SpatialTable();
-  cardJson = [];
-  detailsJson = [];
+  cards = new CardBytes();
 
   apply(experience) {
     if (experience.status !== 'published') return this.table.remove(experience.id);
-    const slot = this.table.put(experience);
-    this.cardJson[slot] = JSON.stringify(toCard(experience));
-    this.detailsJson[slot] = JSON.stringify(toDetails(experience));
-  }
-
-  cards(hits) {
-    return `[${hits.map(({ slot, distanceM }) => `{"distanceM":${distanceM},${this.cardJson[slot].slice(1)}`)}]`;
+    this.cards.put(this.table.put(experience), toCard(experience), toDetails(experience));
   }
 
   feed(query, now) {
-    const { items, nextAfter, rails, nearestM } = findFeed(
-      this.table,
-      { ...query, after: query.cursor },
-      now,
+    const { items, nextAfter, rails, nearestM } = findFeed(this.table, query, now);
+    return this.cards.toReply(
+      { nearestM, nextCursor: cursorAfter(nextAfter) },
+      rails ? { items, rails } : { items },
     );
-    const fields = { items: this.cards(items) };
-    if (rails)
-      fields.rails = `{${Object.entries(rails).map(([name, hits]) => `"${name}":${this.cards(hits)}`)}}`;
-    return withJsonFields({ nearestM, nextCursor: cursorAfter(nextAfter) }, fields);
   }
 
   search(query, now) {
-    const { items, similar, nextAfter, ...summary } = findMatches(
+    const { items, similar, nextAfter, total, counts, suggestion } = findMatches(
       this.table,
-      { ...query, after: query.cursor },
+      query,
       now,
     );
-    return withJsonFields(
-      { ...summary, nextCursor: cursorAfter(nextAfter) },
-      { items: this.cards(items), similar: this.cards(similar) },
+    return this.cards.toReply(
+      { total, counts, suggestion, nextCursor: cursorAfter(nextAfter) },
+      { items, similar },
     );
   }
 
   map(query, now) {
     const { pinSlots, clusters } = findMarkers(this.table, query, now);
     return JSON.stringify({
-      pins: pinSlots.map((slot) => toPin(JSON.parse(this.cardJson[slot]))),
+      pins: pinSlots.map((slot) => toPin(this.cards.cardAt(slot))),
       clusters,
     });
   }
 
   browse(query, now) {
-    const photoAt = (slot) => JSON.parse(this.cardJson[slot]).photo;
-    return JSON.stringify({ tiles: findTiles(this.table, query, now, photoAt) });
+    return JSON.stringify({
+      tiles: findTiles(this.table, query, now, (slot) => this.cards.cardAt(slot).photo),
+    });
   }
 
   /** Null unless the experience is published. */
@@ -82,12 +67,10 @@ export class Catalogue {
     const timetable = slot !== undefined && this.table.timetableAt(slot);
     if (!timetable) return null;
     const experience = {
-      ...JSON.parse(this.cardJson[slot]),
-      ...JSON.parse(this.detailsJson[slot]),
+      ...this.cards.cardAt(slot),
+      ...this.cards.detailsAt(slot),
       occurrences: comingDates(timetable, now, DATES_ON_DETAIL).map(toOccurrence),
     };
-    return withJsonFields(experience, {
-      nearby: this.cards(findNearby(this.table, slot, hides, now)),
-    });
+    return this.cards.toReply(experience, { nearby: findNearby(this.table, slot, hides, now) });
   }
 }

@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from '../app.js';
 import { followCatalogue } from '../catalogue/follow.js';
 import { withDatabase } from '../data/database.js';
 import { countPublishedSamples, hasExperiences } from '../data/experiences.js';
 import { createDiskMediaStore } from '../data/mediaStore.js';
 import { UserError } from '../errors.js';
+import { createHttpServer } from '../httpServer.js';
 import { createLog } from '../log.js';
 
 const LONGEST_STOP_MS = 20_000;
@@ -45,7 +45,7 @@ async function serveFrom(db, config, { samples, samplesIfNew }) {
   const log = createLog();
   const { catalogue, catchUp, stop } = await followCatalogue(db, log);
   try {
-    const server = createServer(createApp({ config, log, db, mediaStore, catalogue, catchUp }));
+    const server = createHttpServer(createApp({ config, log, db, mediaStore, catalogue, catchUp }));
     const stopSignal = Promise.race(['SIGINT', 'SIGTERM'].map((signal) => once(process, signal)));
     await listen(server, config);
     const host = config.host === '127.0.0.1' ? 'localhost' : config.host;

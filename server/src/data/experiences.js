@@ -136,6 +136,7 @@ export const refreshStatistics = (db) => sql`analyze experiences, occurrences, p
 
 /**
  * `{ids, snapshot}`: what changed since an earlier call's snapshot, or everything without one.
+ * Neighbours come together, and so lie together in memory, where they are read together.
  * Comparing snapshots, unlike a sequence number, cannot miss a transaction that commits late.
  */
 export async function readChanges(db, since) {
@@ -145,6 +146,8 @@ export async function readChanges(db, since) {
         and change_xid < pg_snapshot_xmax(pg_current_snapshot())`
     : sql`status = 'published'`;
   const { rows } = await sql`select pg_current_snapshot()::text as snapshot,
-    (select coalesce(json_agg(id), '[]') from experiences where ${changed}) as ids`.execute(db);
+    (select coalesce(json_agg(id order by floor(lat * 10), lng), '[]') from experiences where ${changed}) as ids`.execute(
+    db,
+  );
   return rows[0];
 }

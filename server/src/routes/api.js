@@ -12,8 +12,11 @@ const BODY_LIMIT = '256kb';
 
 function reply(res, result) {
   if (result === undefined) return res.writeHead(204).end();
+  const json =
+    typeof result === 'string' || Buffer.isBuffer(result) ? result : JSON.stringify(result);
   res.setHeader('Content-Type', 'application/json; charset=utf-8');
-  res.end(typeof result === 'string' || Buffer.isBuffer(result) ? result : JSON.stringify(result));
+  res.setHeader('Content-Length', Buffer.byteLength(json));
+  res.end(json);
 }
 
 function answer({ method, path, schema, handle, changesCatalogue }, resources) {

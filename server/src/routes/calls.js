@@ -23,7 +23,7 @@ export const paramsSchema = z
  * Every call of the API. The routes, the OpenAPI file and the access and bad-input tests all read this.
  * - `access`: 'discovery' (anyone, from any origin, unlogged), 'guest', 'member' or 'curator'.
  * - `schema`: checks the query of a GET, or else the JSON body.
- * - `handle({caller, params, input, req}, resources)`: returns a value, JSON text, or nothing for a 204.
+ * - `handle({caller, params, input, req}, resources)`: returns a value, JSON as text or bytes, or nothing for a 204.
  * - `changesCatalogue`: the reply waits until this process's index shows the write.
  */
 export const CALLS = [
