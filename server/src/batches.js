@@ -1,6 +1,20 @@
 /** Small enough that the embedded database, which blocks while it works, answers in between. */
 const BATCH_SIZE = 250;
 
-export function* inBatches(items, size = BATCH_SIZE) {
-  for (let at = 0; at < items.length; at += size) yield items.slice(at, at + size);
+export function* inBatches(items) {
+  for (let at = 0; at < items.length; at += BATCH_SIZE) yield items.slice(at, at + BATCH_SIZE);
+}
+
+const BATCHES_AHEAD = 3;
+
+/** Yields `read(batch)` for each batch in order, while the database works on the next few. */
+export async function* readAhead(items, read) {
+  const reads = [];
+  for (const batch of inBatches(items)) {
+    reads.push(read(batch));
+    // A failure is thrown when its turn comes, and must not count as unhandled before then.
+    reads.at(-1).catch(() => {});
+    if (reads.length > BATCHES_AHEAD) yield reads.shift();
+  }
+  yield* reads;
 }

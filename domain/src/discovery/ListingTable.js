@@ -74,10 +74,12 @@ export class ListingTable {
   /** Adds or replaces a listing, given its card's fields, and returns its slot. */
   put(listing) {
     const slot = this.slotsById.get(listing.id) ?? this.addSlot(listing.id);
-    this.points.set([listing.lat, listing.lng], slot * 2);
-    this.vectors.set(toUnitVector(listing), slot * 3);
+    this.points[slot * 2] = listing.lat;
+    this.points[slot * 2 + 1] = listing.lng;
+    [this.vectors[slot * 3], this.vectors[slot * 3 + 1], this.vectors[slot * 3 + 2]] =
+      toUnitVector(listing);
     this.kinds[slot] = kindOf(listing);
-    this.tagBits.set(tagBitsOf(listing.tags), slot * 2);
+    [this.tagBits[slot * 2], this.tagBits[slot * 2 + 1]] = tagBitsOf(listing.tags);
     this.thumbs[slot] = listing.thumbsCount;
     this.text.put(slot, listing);
     this.setTimetable(slot, this.timetables.acquire(listing));

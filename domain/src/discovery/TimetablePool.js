@@ -2,6 +2,14 @@ import { judgeOpenNow, judgeWindow, toTimetable } from '../time/timetable.js';
 
 const REMEMBERED_QUESTIONS = 8;
 
+/** Text that is equal for equal schedules. Most have only hours, and JSON would make it five times as long. */
+function sourceOf({ category, hours, occurrences, repeats }) {
+  const rows = hours.map(({ weekday, opens, closes }) => weekday + opens + closes).join('');
+  return category || occurrences.length + repeats.length > 0
+    ? JSON.stringify([rows, category, occurrences, repeats])
+    : rows;
+}
+
 /** Each timetable's verdict on one question, worked out when first asked and kept while it holds. */
 class Verdicts {
   constructor(pool, judge) {
@@ -39,7 +47,7 @@ export class TimetablePool {
       occurrences,
       repeats,
     };
-    const source = JSON.stringify(schedule);
+    const source = sourceOf(schedule);
     let id = this.idsBySource.get(source);
     if (id === undefined) {
       id = this.freeIds.pop() ?? this.entries.length;

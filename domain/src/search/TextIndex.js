@@ -16,10 +16,13 @@ const TAXONOMY_WORDS = new Map(
   ]),
 );
 
-export const labelWords = ({ category, tags = [], town }) => [
-  ...new Set([category, ...tags].flatMap((value) => TAXONOMY_WORDS.get(value) ?? [])),
-  ...toWords(town ?? ''),
-];
+export function labelWords({ category, tags = [], town }) {
+  const words = toWords(town ?? '');
+  for (const value of [category, ...tags]) {
+    for (const word of TAXONOMY_WORDS.get(value) ?? []) if (!words.includes(word)) words.push(word);
+  }
+  return words;
+}
 
 const splitWords = (text) => (text ? text.split(' ') : []);
 

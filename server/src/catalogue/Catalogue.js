@@ -9,9 +9,9 @@ import {
   toPin,
 } from '@local-experiences/domain';
 import { toCursor } from '@local-experiences/domain/schemas';
-import { CardBytes } from './CardBytes.js';
+import { CardTexts } from './CardTexts.js';
 import { SpatialTable } from './SpatialTable.js';
-import { toCard, toDetails } from './cards.js';
+import { toReply } from './toReply.js';
 
 const DATES_ON_DETAIL = 12;
 
@@ -20,18 +20,19 @@ const cursorAfter = (hit) => (hit ? toCursor(hit) : null);
 /** The published experiences in memory. Replies are JSON, as text or bytes. */
 export class Catalogue {
   table = new SpatialTable();
-  cards = new CardBytes();
+  cards = new CardTexts(this.table);
 
   apply(experience) {
     if (experience.status !== 'published') return this.table.remove(experience.id);
-    this.cards.put(this.table.put(experience), toCard(experience), toDetails(experience));
+    this.cards.set(this.table.put(experience), experience);
   }
 
   feed(query, now) {
     const { items, nextAfter, rails, nearestM } = findFeed(this.table, query, now);
-    return this.cards.toReply(
+    return toReply(
       { nearestM, nextCursor: cursorAfter(nextAfter) },
       rails ? { items, rails } : { items },
+      this.cards,
     );
   }
 
@@ -41,23 +42,24 @@ export class Catalogue {
       query,
       now,
     );
-    return this.cards.toReply(
+    return toReply(
       { total, counts, suggestion, nextCursor: cursorAfter(nextAfter) },
       { items, similar },
+      this.cards,
     );
   }
 
   map(query, now) {
     const { pinSlots, clusters } = findMarkers(this.table, query, now);
     return JSON.stringify({
-      pins: pinSlots.map((slot) => toPin(this.cards.cardAt(slot))),
+      pins: pinSlots.map((slot) => toPin(this.cards.summaryAt(slot))),
       clusters,
     });
   }
 
   browse(query, now) {
     return JSON.stringify({
-      tiles: findTiles(this.table, query, now, (slot) => this.cards.cardAt(slot).photo),
+      tiles: findTiles(this.table, query, now, (slot) => this.cards.summaryAt(slot).photo),
     });
   }
 
@@ -67,10 +69,9 @@ export class Catalogue {
     const timetable = slot !== undefined && this.table.timetableAt(slot);
     if (!timetable) return null;
     const experience = {
-      ...this.cards.cardAt(slot),
-      ...this.cards.detailsAt(slot),
+      ...this.cards.wholeAt(slot),
       occurrences: comingDates(timetable, now, DATES_ON_DETAIL).map(toOccurrence),
     };
-    return this.cards.toReply(experience, { nearby: findNearby(this.table, slot, hides, now) });
+    return toReply(experience, { nearby: findNearby(this.table, slot, hides, now) }, this.cards);
   }
 }

@@ -86,7 +86,8 @@ export class PointLayer {
     if (this.found.length < most) this.found = new Uint32Array(most + MOST_UNINDEXED);
 
     const [x, y, radius] = [origin.lng * LNG_SCALE, origin.lat, (reachM + 1) / METRES_PER_DEGREE];
-    if (indexed.length === 0 || this.isBetterScanned(x, y, radius)) return this.withChanges(indexed, indexed.length);
+    if (indexed.length === 0 || this.isBetterScanned(x, y, radius))
+      return this.withChanges(indexed, indexed.length);
     const { found } = this;
     const count = this.tree.withinInto(x, y, radius, found);
     for (let i = 0; i < count; i++) found[i] = indexed[found[i]];

@@ -8,33 +8,66 @@ export const photoLinks = ({ storagePath, thumbhash }) => ({
   thumbhash,
 });
 
-const pick = (object, names) => Object.fromEntries(names.map((name) => [name, object[name]]));
+export function toSummary({
+  id,
+  title,
+  category,
+  budget,
+  lat,
+  lng,
+  town,
+  thumbsCount,
+  isHiddenGem,
+  isSample,
+  tags,
+  photos,
+}) {
+  const photo = photos.length > 0 ? photoLinks(photos[0]) : null;
+  return {
+    id,
+    title,
+    category,
+    budget,
+    lat,
+    lng,
+    town,
+    thumbsCount,
+    isHiddenGem,
+    isSample,
+    tags,
+    photo,
+  };
+}
 
-const CARD_FIELDS =
-  'id title category budget lat lng town thumbsCount isHiddenGem isSample tags hours occurrences repeats'.split(
-    ' ',
-  );
+export const toSchedule = ({ hours, occurrences, repeats }) => ({ hours, occurrences, repeats });
+
+export const toCard = (experience) => ({ ...toSummary(experience), ...toSchedule(experience) });
+
 const DETAIL_FIELDS =
-  'description priceMinCents priceMaxCents address province phone website'.split(' ');
+  'description priceMinCents priceMaxCents address province phone website photos'.split(' ');
 
-export const toCard = (experience) => ({
-  ...pick(experience, CARD_FIELDS),
-  photo: experience.photos.length > 0 ? photoLinks(experience.photos[0]) : null,
-});
+/** What Detail shows beyond the card, without names, to be kept in memory. */
+export const packDetails = (experience) => DETAIL_FIELDS.map((name) => experience[name]);
 
-/** What Detail shows beyond the card. */
-export const toDetails = (experience) => ({
-  ...pick(experience, DETAIL_FIELDS),
-  photos: experience.photos.map((photo) => ({
+export function unpackDetails(values) {
+  const details = Object.fromEntries(DETAIL_FIELDS.map((name, at) => [name, values[at]]));
+  const toPhoto = ({ width, height, credit, ...photo }) => ({
     ...photoLinks(photo),
-    ...pick(photo, ['width', 'height', 'credit']),
-  })),
-});
+    width,
+    height,
+    credit,
+  });
+  return { ...details, photos: details.photos.map(toPhoto) };
+}
 
-/** A card with its details, for an item that someone keeps, whether or not it is still listed. */
-export const toKeptCard = (experience, now) => ({
-  ...toCard(experience),
-  ...toDetails(experience),
-  isArchived: experience.status === 'archived',
-  hasEnded: hasEnded(experience, now),
-});
+/** A card with its details, for an item that someone keeps. An archived one may hold unpublished edits, so it gives only what names it. */
+export function toKeptCard(experience, now) {
+  const card = toCard(experience);
+  const flags = {
+    isArchived: experience.status === 'archived',
+    hasEnded: hasEnded(experience, now),
+  };
+  if (!flags.isArchived) return { ...card, ...unpackDetails(packDetails(experience)), ...flags };
+  const { id, title, category, photo } = card;
+  return { id, title, category, photo, photos: [], ...flags };
+}

@@ -1,4 +1,4 @@
-import { inBatches } from '../batches.js';
+import { readAhead } from '../batches.js';
 import { readChanges, readExperiences } from '../data/experiences.js';
 import { Catalogue } from './Catalogue.js';
 
@@ -14,8 +14,8 @@ export async function followCatalogue(db, log) {
 
   async function applyChanges() {
     const changes = await readChanges(db, snapshot);
-    for (const ids of inBatches(changes.ids)) {
-      for (const experience of await readExperiences(db, ids)) catalogue.apply(experience);
+    for await (const batch of readAhead(changes.ids, (ids) => readExperiences(db, ids))) {
+      for (const experience of batch) catalogue.apply(experience);
     }
     catalogue.table.settle();
     snapshot = changes.snapshot;

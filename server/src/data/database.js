@@ -1,7 +1,6 @@
 import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { UserError, isOutage } from '../errors.js';
-import { openEmbeddedPool } from './embeddedPool.js';
 import * as dataModel from './migrations/001-data-model.js';
 import * as accounts from './migrations/002-accounts.js';
 
@@ -45,7 +44,7 @@ async function refuseWhileServed(db) {
 export async function openDatabase({ databaseUrl, dataDir, role = 'command' }) {
   const pool = databaseUrl
     ? openServerPool({ databaseUrl, role })
-    : await openEmbeddedPool(dataDir, role);
+    : await (await import('./embeddedPool.js')).openEmbeddedPool(dataDir, role);
   const db = new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

@@ -1,4 +1,3 @@
-import { toOccurrence } from '@local-experiences/domain';
 import { sql } from 'kysely';
 import { COUNT, asRecords, isAmong } from './fragments.js';
 
@@ -8,26 +7,36 @@ const WRITABLE = `title description category budget priceMinCents priceMaxCents 
 // Two edits within a millisecond must still differ, as this is what tells a stale copy.
 const NEXT_UPDATED_AT = sql`greatest(now(), experiences.updated_at + interval '1 millisecond')`;
 
-const selectWhole = (db) =>
-  db
-    .selectFrom('experiences as e')
-    .select(['id', ...WRITABLE, 'thumbsCount', 'createdBy', 'createdAt', 'updatedAt'])
-    .select([
-      sql`(select coalesce(json_agg(json_build_object(
-        'start', extract(epoch from starts_at) * 1000, 'end', extract(epoch from ends_at) * 1000)
-        order by starts_at, ends_at), '[]') from occurrences where experience_id = e.id)`.as(
-        'occurrences',
-      ),
-      sql`(select coalesce(json_agg(json_build_object('storagePath', storage_path, 'width', width,
-        'height', height, 'thumbhash', thumbhash, 'credit', credit) order by position), '[]')
-        from photos where experience_id = e.id)`.as('photos'),
-    ]);
+const isoTime = (column) =>
+  sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-async function readWhole(query) {
-  const rows = await query.execute();
-  for (const row of rows) row.occurrences = row.occurrences.map(toOccurrence);
-  return rows;
+/** A JSON object of these columns, times and other expressions, each under its own name. */
+function jsonOf(columns, times = [], others = {}) {
+  const members = [
+    ...columns.map((name) => [name, sql.ref(name)]),
+    ...times.map((name) => [name, isoTime(name)]),
+    ...Object.entries(others),
+  ];
+  return sql`json_build_object(${sql.join(members.flatMap(([name, value]) => [sql.lit(name), value]))})`;
 }
+
+const childrenIn = (table, json, order) =>
+  sql`(select coalesce(json_agg(${json} order by ${order}), '[]') from ${sql.table(table)} where experience_id = e.id)`;
+
+const PHOTO_FIELDS = ['storagePath', 'width', 'height', 'thumbhash', 'credit'];
+
+// As one value, a row is parsed in less than half the time that its columns would take.
+const WHOLE = jsonOf(['id', ...WRITABLE, 'thumbsCount', 'createdBy'], ['createdAt', 'updatedAt'], {
+  occurrences: childrenIn(
+    'occurrences',
+    jsonOf([], ['startsAt', 'endsAt']),
+    sql`starts_at, ends_at`,
+  ),
+  photos: childrenIn('photos', jsonOf(PHOTO_FIELDS), sql`position`),
+}).as('whole');
+
+const selectWhole = (db) => db.selectFrom('experiences as e').select(WHOLE);
+const readWhole = async (query) => (await query.execute()).map((row) => row.whole);
 
 export const readExperiences = (db, ids) => readWhole(selectWhole(db).where(isAmong('id', ids)));
 
@@ -106,7 +115,7 @@ function insertAll(transaction, table, columns, rows) {
 
 const CHILD_COLUMNS = {
   occurrences: ['startsAt', 'endsAt'],
-  photos: ['storagePath', 'width', 'height', 'thumbhash', 'credit', 'position'],
+  photos: [...PHOTO_FIELDS, 'position'],
 };
 
 /** Adds or replaces experiences, with their occurrences and photos. */

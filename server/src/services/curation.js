@@ -77,7 +77,10 @@ export const edit = (db, curator, id, { updatedAt, ...fields }) =>
       return { ...draft, id, createdBy: curator.id, status: 'draft', isSample: false, photos: [] };
 
     const edited = { ...editableBy(curator, stored), ...draft };
-    if (!isDeepStrictEqual(edited, stored) && Date.parse(updatedAt) !== stored.updatedAt.getTime())
+    if (
+      !isDeepStrictEqual(edited, stored) &&
+      Date.parse(updatedAt) !== Date.parse(stored.updatedAt)
+    )
       throw new ApiError(
         409,
         'STALE',
