@@ -75,6 +75,30 @@ test("after a 401 the data stays that member's: another neither sees nor merges 
   expect((await first.read()).saves).toEqual([MILL, WALK]);
 });
 
+test("a guest's saves that a full account cannot take come back on signing out", async () => {
+  const member = await newMember();
+  const phone = await signedInPhone(member);
+  for (const length of [100, 1]) {
+    const collections = Array.from({ length }, () => ({ id: randomUUID(), name: 'Trip' }));
+    await callServer('POST', '/me/merge', phone.token(), { collections });
+  }
+  await phone.app.signOut();
+  phone.app.setMark('saves', MILL, true);
+  phone.app.changeLibrary({ type: 'nameCollection', id: randomUUID(), name: 'Mine' });
+  await phone.signIn(member);
+  await phone.app.signOut();
+  expect(phone.library()).toMatchObject({ saves: [MILL], collections: [{ name: 'Mine' }] });
+});
+
+test("one member's theme does not reach the next member's account", async () => {
+  const phone = await signedInPhone(await newMember());
+  phone.app.changeLibrary({ type: 'theme', theme: 'dark' });
+  await phone.app.signOut();
+  const next = await newMember();
+  await phone.signIn(next);
+  expect((await next.read()).profile.theme).toBe('system');
+});
+
 /** What the server should hold, given each change once, in the order in which they first reached it. */
 function expectedFrom(arrivals) {
   const lists = { saves: new Set(), thumbs: new Set(), 'hidden-items': new Set() };

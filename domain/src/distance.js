@@ -2,6 +2,9 @@ export const EARTH_RADIUS_M = 6_371_008.8;
 
 export const toRadians = (degrees) => (degrees * Math.PI) / 180;
 
+/** Along a meridian. */
+export const METRES_PER_DEGREE = toRadians(EARTH_RADIUS_M);
+
 /** Haversine distance between two `{lat, lng}` points, in whole metres. */
 export function metresBetween(from, to) {
   const northing = Math.sin(toRadians(to.lat - from.lat) / 2);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { PASSWORD, callerAt, curate } from './support/callers.js';
+import { PASSWORD, callerAt, curate, photoForm } from './support/callers.js';
 import { runCommand } from './support/command.js';
+import { picture } from './support/pictures.js';
 import { readTables } from './support/readTables.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -81,7 +82,14 @@ test('the curator and password commands work beside the running server', async (
 
 test('after deletion no row refers to the member, and their published item stays', async () => {
   const member = await server.signUpCurator();
-  const [published, draft] = [await curate(member), await curate(member, {}, [])];
+  const [published, draft] = [await curate(member), await curate(member, {}, ['archive'])];
+  const photo = (
+    await member.call(
+      'post',
+      `/curator/experiences/${draft.id}/photos`,
+      photoForm(await picture().png().toBuffer()),
+    )
+  ).body;
   const collection = `/me/collections/${randomUUID()}`;
   await member.call('put', collection, { name: 'Weekend' }, { 'Change-Id': `${randomUUID()}.1` });
   for (const path of ['/me/thumbs', '/me/saves', '/me/hidden-items', `${collection}/items`])
@@ -94,6 +102,7 @@ test('after deletion no row refers to the member, and their published item stays
   for (const trace of [member.id, member.email, draft.id, shareToken])
     expect(stored).not.toContain(trace);
   expect((await server.call('get', `/experiences/${published.id}`)).body.thumbsCount).toBe(0);
+  expect((await fetch(server.url + photo.cardUrl)).status).toBe(404);
 });
 
 test('the log holds no coordinates, search text, address or token', async () => {

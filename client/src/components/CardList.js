@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import PropTypes from 'prop-types';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { idOf, isGone } from '../utils/cards';
 import { clockShape } from '../utils/shapes';
@@ -10,9 +10,24 @@ import HeartButton from './HeartButton';
 
 const FROM_THE_TOP = { disabled: true };
 
-/** A saved item that is over, or not fetched yet, shows as a row. `onRefresh` returns a promise. */
-export default function CardList({ cards, clock, header, empty, onRefresh, onEndReached, onOpen }) {
+/** A saved item that is over, or not fetched yet, shows as a row. `onRefresh` returns a promise.
+ * A new `resetKey` goes back to the top. */
+export default function CardList({
+  testID,
+  resetKey,
+  cards,
+  clock,
+  header,
+  empty,
+  onRefresh,
+  onEndReached,
+  onOpen,
+}) {
   const [isRefreshing, setRefreshing] = useState(false);
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
   const handleRefresh = () => {
     setRefreshing(true);
     onRefresh().finally(() => setRefreshing(false));
@@ -32,6 +47,8 @@ export default function CardList({ cards, clock, header, empty, onRefresh, onEnd
   );
   return (
     <FlashList
+      ref={list}
+      testID={testID}
       data={cards}
       keyExtractor={idOf}
       renderItem={renderCard}
@@ -48,6 +65,8 @@ export default function CardList({ cards, clock, header, empty, onRefresh, onEnd
 }
 
 CardList.propTypes = {
+  testID: PropTypes.string,
+  resetKey: PropTypes.string,
   cards: PropTypes.array.isRequired,
   clock: clockShape.isRequired,
   header: PropTypes.node,

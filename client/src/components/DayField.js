@@ -1,18 +1,34 @@
 import { dayOf, isoDay, sastInstant } from '@local-experiences/domain';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import PropTypes from 'prop-types';
-import { useState } from 'react';
-import Button from './Button';
+import { useEffect, useRef, useState } from 'react';
 import { dayLabel } from '../utils/filters';
+import Button from './Button';
 
 const noonOn = (day) => new Date(sastInstant(day, '12:00'));
 
 export default function DayField({ label, day, min, max, onChange }) {
-  const [isOpen, setOpen] = useState(false);
-  const handleChange = (event, date) => {
-    setOpen(false);
-    onChange(isoDay(dayOf(date.getTime())));
-  };
+  const [picker, setPicker] = useState(null);
+  const latestOnChange = useRef();
+  useEffect(() => {
+    latestOnChange.current = onChange;
+  });
+  // Made once on opening: on Android, any new prop sets the open dialog back to its first day.
+  const handleOpen = () =>
+    setPicker(
+      <DateTimePicker
+        accessibilityLabel={label}
+        value={noonOn(day)}
+        minimumDate={min && noonOn(min)}
+        maximumDate={max && noonOn(max)}
+        timeZoneName="Africa/Johannesburg"
+        onValueChange={(event, date) => {
+          setPicker(null);
+          latestOnChange.current(isoDay(dayOf(date.getTime())));
+        }}
+        onDismiss={() => setPicker(null)}
+      />,
+    );
   return (
     <>
       <Button
@@ -20,19 +36,9 @@ export default function DayField({ label, day, min, max, onChange }) {
         icon="calendar-outline"
         label={`${dayLabel(day)} ${day.slice(0, 4)}`}
         name={`${label}: ${dayLabel(day)}`}
-        onPress={() => setOpen(true)}
+        onPress={handleOpen}
       />
-      {isOpen && (
-        <DateTimePicker
-          accessibilityLabel={label}
-          value={noonOn(day)}
-          minimumDate={min && noonOn(min)}
-          maximumDate={max && noonOn(max)}
-          timeZoneName="Africa/Johannesburg"
-          onValueChange={handleChange}
-          onDismiss={() => setOpen(false)}
-        />
-      )}
+      {picker}
     </>
   );
 }

@@ -13,7 +13,10 @@ export default function SearchFilters({ clock, children }) {
   const { filters, setFilters } = useSearchStore();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const query = useSearchQuery();
-  const countsQuery = useMemo(() => ({ ...query, dateCounts: true, limit: 1, similar: false }), [query]);
+  const countsQuery = useMemo(
+    () => ({ ...query, dateCounts: true, limit: 1, similar: false }),
+    [query],
+  );
   const { firstPage } = useSearch(countsQuery, clock.now, isSheetOpen);
   return (
     <>

@@ -54,6 +54,7 @@ function usePages(path, call, query, now, options) {
   return {
     ...shown,
     isOffline,
+    isOutdated: isPlaceholderData && !needsCache,
     hasFailed: !shown.firstPage && (isOffline || result.isError),
     refresh: result.refetch,
     loadMore: () => hasNextPage && !isFetching && result.fetchNextPage(),

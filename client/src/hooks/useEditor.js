@@ -69,13 +69,14 @@ export default function useEditor(id, isNew) {
     change({ photos: [...latest().form.photos, ...fileKeys.map((fileKey) => ({ fileKey }))] });
   }
 
-  /** Saves, then takes `action` if given. Resolves to 'sent', 'queued' or 'refused'. */
-  async function submit(action) {
+  /** Saves, then takes `action`, or the one that is still waiting. Resolves to 'sent', 'queued' or 'refused'. */
+  async function submit(action = latest().action) {
     const { form, status, revision } = latest();
     const { fields, problems } = readForm(form, action === 'publish' || status === 'published');
     const [message] = Object.values(problems);
     update({ error: message && { message, fields: problems } });
     if (message) return 'refused';
+    update({ action, revision: revision + 1 });
 
     // The change at the head may be on its way, and must finish to learn the item's new updatedAt.
     dropChanges((waiting, place) => place > 0 && waiting.id === id);
@@ -86,8 +87,7 @@ export default function useEditor(id, isNew) {
       fields,
       photos: form.photos,
       removedPhotos: form.removedPhotos,
-      action,
-      revision,
+      revision: revision + 1,
     });
     await sendQueue();
     if (editsOf(curatorId)[id]?.error) return 'refused';

@@ -14,7 +14,7 @@ import useEditor from '../hooks/useEditor';
 import useGoBack from '../hooks/useGoBack';
 import { dismissNotice, showNotice } from '../stores/noticeStore';
 
-const DONE = { publish: 'Published', archive: 'Archived' };
+const STATUS_AFTER = { publish: 'published', archive: 'archived' };
 
 export default function EditorScreen({ navigation, route }) {
   const { id, isNew } = route.params;
@@ -44,7 +44,7 @@ export default function EditorScreen({ navigation, route }) {
     if (navigation.isFocused()) handleBack();
     showNotice(
       outcome === 'sent'
-        ? (DONE[action] ?? 'Saved')
+        ? (STATUS_LABELS[STATUS_AFTER[action]] ?? 'Saved')
         : 'Kept on this phone, and sent as soon as it can be',
     );
   }
@@ -54,7 +54,9 @@ export default function EditorScreen({ navigation, route }) {
     editor.discard();
   }
 
-  const { form, status, updatedAt, error } = editor.edit;
+  const { form, updatedAt, error } = editor.edit;
+  // An action that is waiting to be sent shows as taken.
+  const status = STATUS_AFTER[editor.edit.action] ?? editor.edit.status;
   const isStale = error?.code === 'STALE';
   const [problem = error?.code !== 'INVALID' && error?.code && error.message] = Object.values(
     error?.fields ?? {},

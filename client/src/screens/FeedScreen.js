@@ -107,7 +107,7 @@ export default function FeedScreen({ navigation }) {
         onChange={setChoice}
       />
       <CardList
-        key={`${lat} ${lng} ${category} ${tag}`}
+        resetKey={`${lat} ${lng} ${category} ${tag}`}
         cards={feed.items}
         clock={clock}
         header={header}

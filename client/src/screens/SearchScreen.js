@@ -139,7 +139,8 @@ export default function SearchScreen({ navigation }) {
         </ScrollView>
       ) : (
         <CardList
-          key={search.items[0]?.id}
+          testID={search.isOutdated ? undefined : `results for ${q}`}
+          resetKey={search.items[0]?.id}
           cards={isSimilarShown ? similar : search.items}
           clock={clock}
           header={header}

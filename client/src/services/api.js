@@ -16,6 +16,12 @@ export const describeFailure = (error) =>
 /** A reply that is not our JSON, such as a Wi-Fi sign-in page, throws as a failure of the network. */
 function readReply(status, text) {
   if (status === 204) return null;
+  // A proxy in front of the server says this in its own words, and would say it again for ever.
+  if (status === 413)
+    throw Object.assign(new Error('That is too large for the server to take'), {
+      status,
+      code: 'TOO_LARGE',
+    });
   const body = JSON.parse(text);
   if (status >= 200 && status < 300) return body;
   const { message, code, fields } = body.error;

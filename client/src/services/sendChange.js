@@ -1,3 +1,4 @@
+import { parkGuestData } from '../stores/libraryStore';
 import { showNotice } from '../stores/noticeStore';
 import { callApi } from './api';
 import { showThumbsCount } from './cachedCards';
@@ -39,6 +40,10 @@ export async function sendChange(change, token) {
 
 /** Tells the person why the server will not take a change. */
 export function reportRefusal(change, error) {
-  if (change.type === 'curate') keepRefusedEdit(change, error);
-  else showNotice(`That change was undone. ${error.message}`);
+  if (change.type === 'curate') return keepRefusedEdit(change, error);
+  if (!change.isFromGuest) return showNotice(`That change was undone. ${error.message}`);
+  parkGuestData(change.additions);
+  showNotice(
+    `What you saved as a guest was not added, and comes back when you sign out. ${error.message}`,
+  );
 }

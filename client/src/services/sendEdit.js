@@ -39,10 +39,7 @@ function showInLists(saved) {
  * Sends a curator's fields, then the photos, and only then the new status, so a failed upload leaves a
  * draft a draft. A retry starts over: each step can be repeated, and the first brings `updatedAt` up to date.
  */
-export async function sendEdit(
-  { curatorId, id, fields, photos, removedPhotos, action, revision },
-  token,
-) {
+export async function sendEdit({ curatorId, id, fields, photos, removedPhotos, revision }, token) {
   const path = `/curator/experiences/${id}`;
   const edit = () => editsOf(curatorId)[id];
   const remember = (change) => edit() && updateEdit(curatorId, id, change);
@@ -62,19 +59,24 @@ export async function sendEdit(
       await callApi('DELETE', `${path}/photos/${removed}`, { token });
   }
   for (const { fileKey } of photos.filter((photo) => !pathOf(photo))) {
+    if (!edit()) return;
     const { storagePath } = await uploadPhoto(path, fileKey, token);
     remember({ uploaded: { ...edit()?.uploaded, [fileKey]: storagePath } });
   }
+  // The curator may have discarded the edit, or saved a later one, meanwhile.
+  const isLatest = () =>
+    edit() && useLibraryStore.getState().queue.filter((change) => change.id === id).length <= 1;
+  if (!isLatest()) return;
   if (photos.length > 1)
     await callApi('PUT', `${path}/photos/order`, {
       token,
       body: { storagePaths: photos.map(pathOf) },
     });
+  const action = isLatest() && edit().action;
   showInLists(await (action ? step('POST', `/${action}`) : callApi('GET', path, { token })));
 
-  const isLastWaiting =
-    useLibraryStore.getState().queue.filter((change) => change.id === id).length <= 1;
-  if (edit()?.revision === revision && isLastWaiting) dropEdit(curatorId, id);
+  if (isLatest() && edit().revision === revision) dropEdit(curatorId, id);
+  else if (isLatest()) remember({ action: null });
   queryClient.removeQueries({ queryKey: ['curator', 'item', id], type: 'inactive' });
   queryClient.invalidateQueries();
 }
@@ -84,6 +86,6 @@ export function keepRefusedEdit(
   { message, code, fields: problems, fileKey },
 ) {
   if (!editsOf(curatorId)[id]) return;
-  updateEdit(curatorId, id, { error: { message, code, fileKey, fields: problems } });
+  updateEdit(curatorId, id, { action: null, error: { message, code, fileKey, fields: problems } });
   showNotice(`“${fields.title}” was not saved. ${message}`);
 }

@@ -1,6 +1,6 @@
 /**
  * Curators' work that the server does not have yet, as `{curatorId: {experienceId: edit}}`. An edit is
- * `{form, status, updatedAt, revision, fileKeys, uploaded, error}`. A photo in the form that is still
+ * `{form, status, action, updatedAt, revision, fileKeys, uploaded, error}`. A photo in the form that is still
  * on the phone is `{fileKey}`, and `uploaded` maps such keys to their storage paths.
  */
 import { create } from 'zustand';

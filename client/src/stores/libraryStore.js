@@ -2,7 +2,7 @@
  * What the person keeps. A guest's changes go straight into `base`. A member's `base` is what the
  * server has accepted, and `queue` what it has yet to, so dropping a refused change undoes it.
  * After a 401 `profile` is null but `ownerId` stays, and so does the data.
- * `parked` holds such data, by owner, while someone else is signed in.
+ * `parked` holds such data, by owner, while someone else is signed in, and under `guest` what the server would not merge.
  */
 import { EMPTY_LIBRARY, applyChange, changeProblem } from '@local-experiences/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
@@ -10,7 +10,7 @@ import { randomUUID } from 'expo-crypto';
 import { showNotice } from './noticeStore';
 import { persistedStore } from './persistedStore';
 
-const GUEST = { ownerId: null, profile: null, base: EMPTY_LIBRARY, queue: [] };
+const GUEST = { ownerId: null, profile: null, base: EMPTY_LIBRARY, queue: [], choseTheme: false };
 
 // The server skips a change whose id it has seen: a run of the app, and a number that rises within it.
 const RUN_ID = randomUUID();
@@ -48,7 +48,11 @@ export function changeLibrary(change) {
   const problem = changeProblem(currentLibrary(), change);
   if (problem) showNotice(problem);
   else if (getState().ownerId) setState(({ queue }) => ({ queue: [...queue, stamped(change)] }));
-  else setState(({ base }) => ({ base: applyChange(base, change) }));
+  else
+    setState(({ base, choseTheme }) => ({
+      base: applyChange(base, change),
+      choseTheme: choseTheme || change.type === 'theme',
+    }));
   return !problem;
 }
 
@@ -90,16 +94,19 @@ export function takeServerLibrary({
 }
 
 /** The changes that carry what a guest made into an account. */
-function guestChanges({ saves, hiddenItems, hiddenCategories, collections, theme }) {
+function guestChanges({ saves, hiddenItems, hiddenCategories, collections, theme }, choseTheme) {
   const additions = { saves, hiddenItems, hiddenCategories, collections };
   const hasAny = Object.values(additions).some((list) => list.length > 0);
-  return [hasAny && { type: 'merge', additions }, theme !== 'system' && { type: 'theme', theme }]
+  return [
+    hasAny && { type: 'merge', additions, isFromGuest: true },
+    choseTheme && { type: 'theme', theme },
+  ]
     .filter(Boolean)
     .map(stamped);
 }
 
 export function becomeMember(profile) {
-  const { ownerId, base, queue, parked } = getState();
+  const { ownerId, base, queue, parked, choseTheme } = getState();
   const { [profile.id]: own, ...others } = ownerId
     ? { ...parked, [ownerId]: { base, queue } }
     : parked;
@@ -107,12 +114,21 @@ export function becomeMember(profile) {
     ownerId: profile.id,
     profile,
     base: own?.base ?? { ...EMPTY_LIBRARY, theme: profile.theme },
-    queue: [...(own?.queue ?? []), ...(ownerId ? [] : guestChanges(base))],
+    queue: [...(own?.queue ?? []), ...(ownerId ? [] : guestChanges(base, choseTheme))],
     parked: others,
   });
 }
 
 export const expireSession = () => setState({ profile: null });
 
-export const becomeGuest = () =>
-  setState({ ...GUEST, base: { ...EMPTY_LIBRARY, theme: currentLibrary().theme } });
+export const parkGuestData = (additions) =>
+  setState(({ parked }) => ({ parked: { ...parked, guest: additions } }));
+
+export function becomeGuest() {
+  const { guest, ...parked } = getState().parked;
+  setState({
+    ...GUEST,
+    base: { ...EMPTY_LIBRARY, ...guest, theme: currentLibrary().theme },
+    parked,
+  });
+}

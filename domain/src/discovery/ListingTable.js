@@ -23,7 +23,6 @@ const NO_TIMETABLE = -1;
 /** The parts of a table that questions are often confined to, each as a test on a slot. */
 export const LAYERS = {
   all: () => true,
-  dated: (table, slot) => table.hasDates[slot] === 1,
   gems: (table, slot) => KINDS[table.kinds[slot]].isHiddenGem,
   ...Object.fromEntries(
     CATEGORIES.map((category) => [
@@ -46,6 +45,7 @@ export class ListingTable {
     this.slotsById = new Map();
     this.text = new TextIndex();
     this.timetables = new TimetablePool();
+    this.datesVersion = 0;
     this.resize(64);
   }
 
@@ -74,6 +74,7 @@ export class ListingTable {
   /** Adds or replaces a listing, given its card's fields, and returns its slot. */
   put(listing) {
     const slot = this.slotsById.get(listing.id) ?? this.addSlot(listing.id);
+    if (this.hasDates[slot] && this.points[slot * 2] !== listing.lat) this.datesVersion++;
     this.points[slot * 2] = listing.lat;
     this.points[slot * 2 + 1] = listing.lng;
     [this.vectors[slot * 3], this.vectors[slot * 3 + 1], this.vectors[slot * 3 + 2]] =
@@ -94,9 +95,12 @@ export class ListingTable {
   }
 
   setTimetable(slot, timetableId) {
+    const hadDates = this.hasDates[slot];
+    const isSame = timetableId === this.timetableIds[slot];
     if (this.timetableIds[slot] !== NO_TIMETABLE) this.timetables.release(this.timetableIds[slot]);
     this.timetableIds[slot] = timetableId;
     this.hasDates[slot] = this.timetableAt(slot)?.hasDates ? 1 : 0;
+    if (!isSame && (hadDates || this.hasDates[slot])) this.datesVersion++;
     this.listedUntil[slot] = this.timetableAt(slot)?.listedUntil ?? -Infinity;
   }
 

@@ -44,7 +44,12 @@ export class Selection {
 
   /** The same text and hides with other filters. */
   with(change) {
-    return new Selection(this.table, { ...this.query, ...change }, this.now, this.resolved);
+    return new Selection(
+      this.table,
+      Object.assign({}, this.query, change),
+      this.now,
+      this.resolved,
+    );
   }
 
   /** The same filters on what is similar to the text but no name match; null without text. */

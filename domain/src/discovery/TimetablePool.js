@@ -27,6 +27,11 @@ class Verdicts {
     }
     return cells[id * 2];
   }
+
+  /** Until when the latest rank holds. */
+  expiryOf(id) {
+    return this.ranksAndExpiries[id * 2 + 1];
+  }
 }
 
 /** The distinct timetables of a catalogue, by small id. Most places share their hours with others. */

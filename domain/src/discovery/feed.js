@@ -1,47 +1,19 @@
 import { reachInMetres } from '../distance.js';
 import { MATCHES_BY_HOURS } from '../time/timetable.js';
 import { Selection } from './Selection.js';
+import { agendaFor } from './agenda.js';
 import { PAGE_SIZE, nearest, shortlistOf, toPage } from './nearest.js';
 import { RAILS, RAIL_SIZE } from './rails.js';
 
 const NEARBY = { radiusKm: 5, limit: 10 };
 
-/** The dated matches in reach, as a Map from each of the soonest starts to its slots. */
-function datedByStart(selection) {
-  const slots = selection.withTags(selection.table.layer('dated').slotsInCircle(selection.circle));
-  const byStart = new Map();
-  let latestStart = Infinity;
-  let count = 0;
-  for (let i = 0; i < slots.length; i++) {
-    const slot = slots[i];
-    if (!selection.acceptsKind(slot) || selection.table.timetableIds[slot] < 0) continue;
-    const start = selection.windowRank(slot);
-    if (start >= MATCHES_BY_HOURS || start > latestStart || !selection.accepts(slot)) continue;
-    if (byStart.has(start)) byStart.get(start).push(slot);
-    else byStart.set(start, [slot]);
-
-    // Once the earlier starts fill the rail, the latest is not needed.
-    if (++count <= RAIL_SIZE) continue;
-    if (latestStart === Infinity) latestStart = Math.max(...byStart.keys());
-    if (count - byStart.get(latestStart).length < RAIL_SIZE) continue;
-    count -= byStart.get(latestStart).length;
-    byStart.delete(latestStart);
-    latestStart = Math.max(...byStart.keys());
-  }
-  return byStart;
-}
-
 function weekendRail(selection) {
   const dated = [];
-  for (const [, slots] of [...datedByStart(selection)].sort(([a], [b]) => a - b)) {
-    if (dated.length === RAIL_SIZE) break;
-    dated.push(
-      ...shortlistOf(selection, Uint32Array.from(slots), selection.circle, {
-        limit: RAIL_SIZE - dated.length,
-      }).toHits(),
-    );
+  for (const slots of agendaFor(selection)) {
+    const limit = RAIL_SIZE - dated.length;
+    dated.push(...shortlistOf(selection, slots, selection.circle, { limit }).toHits());
+    if (dated.length === RAIL_SIZE) return dated;
   }
-  if (dated.length === RAIL_SIZE) return dated;
 
   const passes = (slot) => selection.windowRank(slot) === MATCHES_BY_HOURS;
   return dated.concat(nearest(selection, { limit: RAIL_SIZE - dated.length, passes }));

@@ -78,6 +78,7 @@ export const phoneSchema = plainText('The phone number', LIMITS.phone).regex(
 );
 
 export const websiteSchema = plainText('The website', LIMITS.website)
+  .refine((text) => !/^([a-z]+:\/\/)?[^/]*@/i.test(text), 'A website cannot be an e-mail address')
   .overwrite((text) => (/^[a-z]+:/i.test(text) ? text : `https://${text}`))
   .pipe(
     z.url({

@@ -16,13 +16,10 @@ const TAXONOMY_WORDS = new Map(
   ]),
 );
 
-export function labelWords({ category, tags = [], town }) {
-  const words = toWords(town ?? '');
-  for (const value of [category, ...tags]) {
-    for (const word of TAXONOMY_WORDS.get(value) ?? []) if (!words.includes(word)) words.push(word);
-  }
-  return words;
-}
+/** What a listing is besides its title: its category, tags and town. */
+export const labelsOf = ({ category, tags = [], town }) =>
+  [category, ...tags, town].filter(Boolean);
+export const wordsOfLabel = (label) => TAXONOMY_WORDS.get(label) ?? toWords(label);
 
 const splitWords = (text) => (text ? text.split(' ') : []);
 
@@ -34,24 +31,37 @@ const startsAtAWord = (words, runTogether) =>
 /** The name and "similar" matching rules, over each slot's title and its category, tags and town. */
 export class TextIndex {
   constructor() {
-    this.titles = { index: new WordIndex(), textBySlot: [] };
-    this.labels = { index: new WordIndex(), textBySlot: [] };
+    this.titles = new WordIndex();
+    this.titleBySlot = [];
+    // There are few labels, so words lead to labels, and only labels to slots.
+    this.labelsByWord = new WordIndex();
+    this.slotsByLabel = new WordIndex();
+    this.labelsBySlot = [];
     this.algebra = new SlotAlgebra();
   }
 
   /** Slots are first used in order from 0. */
   put(slot, listing) {
     this.algebra.makeRoomFor(slot);
-    for (const [{ index, textBySlot }, words] of [
-      [this.titles, toWords(listing.title)],
-      [this.labels, labelWords(listing)],
-    ]) {
-      const text = words.join(' ');
-      if (text === textBySlot[slot]) continue;
-      index.remove(slot, splitWords(textBySlot[slot]));
-      index.add(slot, words);
-      textBySlot[slot] = text;
+    const words = toWords(listing.title);
+    const title = words.join(' ');
+    if (title !== this.titleBySlot[slot]) {
+      this.titles.remove(slot, splitWords(this.titleBySlot[slot]));
+      this.titles.add(slot, words);
+      this.titleBySlot[slot] = title;
     }
+
+    const labels = labelsOf(listing);
+    const joined = labels.join('\n');
+    if (joined === this.labelsBySlot[slot]) return;
+    for (const label of labels)
+      if (!this.slotsByLabel.has(label)) this.labelsByWord.add(label, wordsOfLabel(label));
+    this.slotsByLabel.remove(
+      slot,
+      this.labelsBySlot[slot] ? this.labelsBySlot[slot].split('\n') : [],
+    );
+    this.slotsByLabel.add(slot, labels);
+    this.labelsBySlot[slot] = joined;
   }
 
   remove(slot) {
@@ -60,8 +70,8 @@ export class TextIndex {
 
   /** Does now the work that the next look-up would. */
   settle() {
-    this.titles.index.settle();
-    this.labels.index.settle();
+    this.titles.settle();
+    this.labelsByWord.settle();
   }
 
   /**
@@ -70,8 +80,8 @@ export class TextIndex {
    */
   nameMatches(queryWords) {
     const { algebra } = this;
-    const { index, textBySlot } = this.titles;
-    const starting = (text) => index.slotsOf(index.startingWith(text));
+    const { titles: index, titleBySlot } = this;
+    const starting = (text) => index.entriesOf(index.startingWith(text));
     const runTogether = queryWords.join('');
     const matches = [algebra.allOf([...new Set(queryWords)].map(starting))];
     if (queryWords.length > 1) matches.push(starting(runTogether));
@@ -79,9 +89,11 @@ export class TextIndex {
     for (const firstWord of index.leading(runTogether)) {
       const rest = runTogether.slice(firstWord.length);
       const nextWords = index.startingWith(rest).concat(index.leading(rest));
-      const [withBoth] = algebra.allOf([index.slotsOf([firstWord]), index.slotsOf(nextWords)]);
+      const [withBoth] = algebra.allOf([index.entriesOf([firstWord]), index.entriesOf(nextWords)]);
       matches.push([
-        (withBoth ?? []).filter((slot) => startsAtAWord(splitWords(textBySlot[slot]), runTogether)),
+        (withBoth ?? []).filter((slot) =>
+          startsAtAWord(splitWords(titleBySlot[slot]), runTogether),
+        ),
       ]);
     }
     return algebra.anyOf([].concat(...matches));
@@ -102,9 +114,13 @@ export class TextIndex {
     return algebra.anyOf(algebra.allOf(matchesByTerm), [named]);
   }
 
+  labelledWith(words) {
+    return this.slotsByLabel.entriesOf([...new Set(this.labelsByWord.entriesOf(words).flat())]);
+  }
+
   typedWordMatches(word) {
-    const titles = this.titles.index;
-    const labels = this.labels.index;
+    const titles = this.titles;
+    const labels = this.labelsByWord;
     const starting = titles.startingWith(word);
     let titleWords = word.length >= SHORTEST_FRAGMENT ? titles.containing(word) : starting;
     let labelled = word.length >= SHORTEST_LABEL_PREFIX ? labels.startingWith(word) : [];
@@ -120,17 +136,17 @@ export class TextIndex {
         );
       }
     }
-    return titles.slotsOf(titleWords).concat(labels.slotsOf(labelled));
+    return titles.entriesOf(titleWords).concat(this.labelledWith(labelled));
   }
 
   /** A synonym counts as a whole word or its plural, or as the end of a compound. */
   synonymMatches(word) {
-    const titles = this.titles.index;
+    const titles = this.titles;
     const forms = [word, `${word}s`];
     const compounds =
       word.length >= SHORTEST_FRAGMENT
         ? titles.containing(word).filter((other) => other !== word && other.endsWith(word))
         : [];
-    return titles.slotsOf(forms.concat(compounds)).concat(this.labels.index.slotsOf(forms));
+    return titles.entriesOf(forms.concat(compounds)).concat(this.labelledWith(forms));
   }
 }

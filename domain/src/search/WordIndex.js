@@ -9,32 +9,32 @@ function gramsOf(word) {
   return grams;
 }
 
-/** Which slots use each word, and which words start with or contain some text. */
+/** Which entries, such as slots, use each word, and which words start with or contain some text. */
 export class WordIndex {
   constructor() {
-    this.slotsByWord = new Map();
+    this.entriesByWord = new Map();
     this.sortedWords = [];
     this.unsortedWords = [];
     this.wordsByGram = new Map();
   }
 
-  add(slot, words) {
+  add(entry, words) {
     for (const word of words) {
-      const slots = this.slotsByWord.get(word);
-      if (slots) {
-        slots.push(slot);
+      const entries = this.entriesByWord.get(word);
+      if (entries) {
+        entries.push(entry);
       } else {
-        this.slotsByWord.set(word, [slot]);
+        this.entriesByWord.set(word, [entry]);
         this.unsortedWords.push(word);
       }
     }
   }
 
-  remove(slot, words) {
+  remove(entry, words) {
     for (const word of words) {
-      const slots = this.slotsByWord.get(word);
-      slots[slots.indexOf(slot)] = slots[slots.length - 1];
-      slots.pop();
+      const entries = this.entriesByWord.get(word);
+      entries[entries.indexOf(entry)] = entries[entries.length - 1];
+      entries.pop();
     }
   }
 
@@ -64,8 +64,12 @@ export class WordIndex {
     return low;
   }
 
+  has(word) {
+    return this.entriesByWord.has(word);
+  }
+
   isUsed(word) {
-    return this.slotsByWord.get(word)?.length > 0;
+    return this.entriesByWord.get(word)?.length > 0;
   }
 
   startingWith(prefix) {
@@ -91,8 +95,8 @@ export class WordIndex {
       .filter((word) => word.includes(fragment));
   }
 
-  /** For each of `words`, the slots that use it. */
-  slotsOf(words) {
-    return words.map((word) => this.slotsByWord.get(word) ?? NONE);
+  /** For each of `words`, the entries that use it. */
+  entriesOf(words) {
+    return words.map((word) => this.entriesByWord.get(word) ?? NONE);
   }
 }

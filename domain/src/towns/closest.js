@@ -1,6 +1,4 @@
-import { metresBetween } from '../distance.js';
-
-const METRES_PER_DEGREE_OF_LATITUDE = 111_000;
+import { METRES_PER_DEGREE, metresBetween } from '../distance.js';
 
 /** Returns `(point) => {town, distanceM}`. It looks outwards by latitude, and so reads few towns. */
 export function closestAmong(towns) {
@@ -12,7 +10,7 @@ export function closestAmong(towns) {
     for (const step of [1, -1]) {
       for (let at = step === 1 ? middle : middle - 1; northwards[at]; at += step) {
         const town = northwards[at];
-        if (Math.abs(town.lat - point.lat) * METRES_PER_DEGREE_OF_LATITUDE > best.distanceM) break;
+        if (Math.abs(town.lat - point.lat) * METRES_PER_DEGREE > best.distanceM) break;
         const distanceM = metresBetween(point, town);
         if (distanceM < best.distanceM) best = { town, distanceM };
       }

@@ -103,3 +103,22 @@ test('an export imports into an empty database as the same catalogue, photos inc
     await other.close();
   }
 });
+
+test('branches without coordinates stay apart by address, and take their points later', async () => {
+  const drafts = await server.importText('title,town\nGrill,Durban\nGrill,Paarl', undefined, {
+    publish: false,
+  });
+  expect(drafts).toMatchObject({ added: 2, pooled: 0 });
+  expect(
+    await server.importText(`${HEADINGS},town\nGrill,food,R,-33.73,18.97,Paarl`),
+  ).toMatchObject({ added: 0, updated: 1 });
+});
+
+test('a budget and town that followed from the price and point follow them when they change', async () => {
+  const id = randomUUID();
+  for (const cells of ['100,-33.92,18.42', '900,-29.86,31.02'])
+    await server.importText(`id,title,category,price_min,lat,lng\n${id},Mover,food,${cells}`);
+  expect(await titled('Mover')).toMatchObject([
+    { budget: 'RRR', town: 'Durban', province: 'KwaZulu-Natal' },
+  ]);
+});

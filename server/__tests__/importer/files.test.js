@@ -114,3 +114,11 @@ test('a file past the size limit is refused unread', async () => {
   await truncate(join(folder, 'large.csv'), 100_000_001);
   await expect(readRows(join(folder, 'large.csv'))).rejects.toThrow('over 100 MB');
 });
+
+test('a quote that is left open refuses its row, rather than swallowing the next', async () => {
+  const [row] = await read(
+    'quote.csv',
+    'title,description,lat\nMill,"Opens,-29\nKiln,plain,-30\nOven,a 12" pizza,-31',
+  );
+  expect(row.refusals).toEqual([expect.stringContaining('quote is left open')]);
+});

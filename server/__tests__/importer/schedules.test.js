@@ -42,11 +42,15 @@ describe('hours', () => {
       'Weekdays 12-3pm & 6-10pm\nSat & Sun noon till 2am',
       'Mo-Fr 12:00-15:00,18:00-22:00; Sa-Su 12:00-02:00',
     ],
+    ['Mon closed, daily 5pm-10', 'Tu-Su 17:00-22:00'],
+    ['Fr 7pm-12; Sa 9pm-2', 'Fr 19:00-00:00; Sa 21:00-02:00'],
     ['Ma-Vr 08:00 tot 16:30', 'Mo-Fr 08:00-16:30'],
   ])('%j is %s', (text, expected) => expect(formatHours(parseHours(text))).toBe(expected));
 
   test.each([
     'Mo-Fr 9-5',
+    'Sa 1-5',
+    'Sa 11-midnight',
     'Mo-Fr 9:00-5:00',
     '09:00-17:00',
     'Mo 25:00-26:00',
@@ -89,6 +93,10 @@ describe('dates', () => {
     ['2027-06-24/2027-07-04', '2027-06-24 00:00/2027-07-05 00:00'],
     ['24 June - 4 July 2027', '2027-06-24 00:00/2027-07-05 00:00'],
     ['Sat, 6th March 2027, 9am-2pm', '2027-03-06 09:00/2027-03-06 14:00'],
+    [
+      '2027-09-24 - 2027-09-25 09:00-17:00',
+      '2027-09-24 09:00/2027-09-24 17:00; 2027-09-25 09:00/2027-09-25 17:00',
+    ],
     ['2027-03-06 09:00/14:00', '2027-03-06 09:00/2027-03-06 14:00'],
     ['2027-03-06T07:00:00Z/2027-03-06T14:00:00+02:00', '2027-03-06 09:00/2027-03-06 14:00'],
   ])('%j is %s', (text, expected) => expect(formatDates(parseDates(text))).toBe(expected));
@@ -99,6 +107,7 @@ describe('dates', () => {
     '24/09/27',
     '2027-09-24 18:00',
     '2027-03-06, 2027-03-13',
+    '2027-09-24 09:00-17:00 to 2027-09-26',
     'soon',
   ])('%j is reported, not guessed', (text) =>
     expect(() => parseDates(text)).toThrow(/real day|not written like|needs an end/),
@@ -161,4 +170,8 @@ test('any hours, dates and repeats read back as they were written', () => {
       expect(draftSchema.parse({ ...draft, ...readBack })).toEqual(draft);
     },
   );
+});
+
+test('"every second Saturday" is reported, as it may mean fortnightly', () => {
+  expect(() => parseRepeats('every second Saturday 9am-1pm')).toThrow('fortnightly');
 });

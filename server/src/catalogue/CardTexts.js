@@ -3,7 +3,7 @@ import { packDetails, toSchedule, toSummary, unpackDetails } from './cards.js';
 
 /**
  * A table's cards as JSON. A card is its summary followed by its schedule, which is kept once for
- * all that share a timetable. The braces are left off where the pieces join.
+ * all that share a timetable.
  */
 export class CardTexts {
   summaries = new TextColumn();
@@ -16,25 +16,30 @@ export class CardTexts {
 
   /** To be called after the table has taken the experience. */
   set(slot, experience) {
-    this.summaries.set(slot, JSON.stringify(toSummary(experience)).slice(1, -1));
-    this.details.set(slot, JSON.stringify(packDetails(experience)));
+    this.summaries.set(slot, JSON.stringify(toSummary(experience)));
+    this.details.set(slot, packDetails(experience));
     const timetableId = this.table.timetableIds[slot];
     if (this.table.timetables.entries[timetableId].users === 1)
-      this.schedules.set(timetableId, `,${JSON.stringify(toSchedule(experience)).slice(1)}`);
+      this.schedules.set(timetableId, JSON.stringify(toSchedule(experience)));
   }
 
-  /** Adds a card's bytes, without the opening brace, to a list. */
-  addBytes(slot, parts) {
-    parts.push(this.summaries.bytesAt(slot), this.schedules.bytesAt(this.table.timetableIds[slot]));
+  /** Writes a card's fields, without its braces. */
+  writeFields(slot, writer) {
+    writer.addBytes(this.summaries.innerBytesAt(slot));
+    writer.addAscii(',');
+    writer.addBytes(this.schedules.innerBytesAt(this.table.timetableIds[slot]));
   }
 
   summaryAt(slot) {
-    return JSON.parse(`{${this.summaries.textAt(slot)}}`);
+    return JSON.parse(this.summaries.textAt(slot));
   }
 
   /** The card with its details. */
   wholeAt(slot) {
-    const card = `{${this.summaries.textAt(slot)}${this.schedules.textAt(this.table.timetableIds[slot])}`;
-    return { ...JSON.parse(card), ...unpackDetails(JSON.parse(this.details.textAt(slot))) };
+    return {
+      ...this.summaryAt(slot),
+      ...JSON.parse(this.schedules.textAt(this.table.timetableIds[slot])),
+      ...unpackDetails(this.details.textAt(slot)),
+    };
   }
 }

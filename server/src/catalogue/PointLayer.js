@@ -1,9 +1,8 @@
-import { EARTH_RADIUS_M, toRadians } from '@local-experiences/domain';
+import { METRES_PER_DEGREE, toRadians } from '@local-experiences/domain';
 import KDBush from 'kdbush';
 
 // Flattened at a latitude beyond the country's, no two points seem further apart than they are.
 const LNG_SCALE = Math.cos(toRadians(36));
-const METRES_PER_DEGREE = toRadians(EARTH_RADIUS_M);
 const MOST_UNINDEXED = 400;
 const POINTS_PER_LEAF = 32;
 const SAMPLED_POINTS = 24;

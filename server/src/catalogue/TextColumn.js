@@ -7,6 +7,8 @@ const MOST_BYTES_PER_UNIT = 3;
  */
 export class TextColumn {
   chunks = [];
+  // Each chunk's ArrayBuffer, as asking a chunk for it is a call out of JavaScript.
+  memories = [];
   used = CHUNK_BYTES;
   // For each slot: its chunk, start, length, and the room it has to grow in.
   places = new Uint32Array(0);
@@ -29,6 +31,7 @@ export class TextColumn {
     const growth = room > 0 ? 2 : 1;
     if (this.used + text.length * MOST_BYTES_PER_UNIT * growth > CHUNK_BYTES) {
       chunks.push(Buffer.allocUnsafeSlow(CHUNK_BYTES));
+      this.memories.push(chunks.at(-1).buffer);
       this.used = 0;
     }
     const length = chunks.at(-1).write(text, this.used);
@@ -39,11 +42,14 @@ export class TextColumn {
     this.used += length * growth;
   }
 
-  /** A view, valid until the slot is next set. */
-  bytesAt(slot) {
+  /** All but the first and last byte, as a view that is valid until the slot is next set. */
+  innerBytesAt(slot) {
     const { places } = this;
-    const { buffer } = this.chunks[places[slot * 4]];
-    return new Uint8Array(buffer, places[slot * 4 + 1], places[slot * 4 + 2]);
+    return new Uint8Array(
+      this.memories[places[slot * 4]],
+      places[slot * 4 + 1] + 1,
+      places[slot * 4 + 2] - 2,
+    );
   }
 
   textAt(slot) {

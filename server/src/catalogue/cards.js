@@ -43,21 +43,51 @@ export const toSchedule = ({ hours, occurrences, repeats }) => ({ hours, occurre
 
 export const toCard = (experience) => ({ ...toSummary(experience), ...toSchedule(experience) });
 
-const DETAIL_FIELDS =
-  'description priceMinCents priceMaxCents address province phone website photos'.split(' ');
+// PostgreSQL cannot store this character, so no value holds it.
+const SEPARATOR = '\0';
+const VALUES_PER_PHOTO = 5;
 
-/** What Detail shows beyond the card, without names, to be kept in memory. */
-export const packDetails = (experience) => DETAIL_FIELDS.map((name) => experience[name]);
+/** What Detail shows beyond the card, as text to keep in memory. Joining is several times quicker than JSON. */
+export function packDetails({
+  description,
+  address,
+  province,
+  phone,
+  website,
+  priceMinCents,
+  priceMaxCents,
+  photos,
+}) {
+  const values = [description, address, province, phone, website, priceMinCents, priceMaxCents];
+  for (const photo of photos)
+    values.push(photo.storagePath, photo.thumbhash, photo.width, photo.height, photo.credit);
+  return values.join(SEPARATOR);
+}
 
-export function unpackDetails(values) {
-  const details = Object.fromEntries(DETAIL_FIELDS.map((name, at) => [name, values[at]]));
-  const toPhoto = ({ width, height, credit, ...photo }) => ({
-    ...photoLinks(photo),
-    width,
-    height,
-    credit,
-  });
-  return { ...details, photos: details.photos.map(toPhoto) };
+export function unpackDetails(text) {
+  const [description, address, province, phone, website, min, max, ...rest] = text
+    .split(SEPARATOR)
+    .map((value) => value || null);
+  const photos = [];
+  while (rest.length > 0) {
+    const [storagePath, thumbhash, width, height, credit] = rest.splice(0, VALUES_PER_PHOTO);
+    photos.push({
+      ...photoLinks({ storagePath, thumbhash }),
+      width: Number(width),
+      height: Number(height),
+      credit,
+    });
+  }
+  return {
+    description,
+    priceMinCents: min && Number(min),
+    priceMaxCents: max && Number(max),
+    address,
+    province,
+    phone,
+    website,
+    photos,
+  };
 }
 
 /** A card with its details, for an item that someone keeps. An archived one may hold unpublished edits, so it gives only what names it. */

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createApp } from '../app.js';
 import { followCatalogue } from '../catalogue/follow.js';
 import { withDatabase } from '../data/database.js';
 import { countPublishedSamples, hasExperiences } from '../data/experiences.js';
@@ -43,7 +42,11 @@ async function serveFrom(db, config, { samples, samplesIfNew }) {
     console.log(`${sampleCount} sample listings are published. "samples remove" archives them.`);
 
   const log = createLog();
-  const { catalogue, catchUp, stop } = await followCatalogue(db, log);
+  // The app's modules load while the database lists the catalogue.
+  const [{ createApp }, { catalogue, catchUp, stop }] = await Promise.all([
+    import('../app.js'),
+    followCatalogue(db, log),
+  ]);
   try {
     const server = createHttpServer(createApp({ config, log, db, mediaStore, catalogue, catchUp }));
     const stopSignal = Promise.race(['SIGINT', 'SIGTERM'].map((signal) => once(process, signal)));

@@ -30,17 +30,20 @@ export const lockUser = (transaction, id) =>
     .forNoKeyUpdate()
     .executeTakeFirst();
 
+/** Also deletes what they wrote and never published. Returns the storage paths that no photo has any more. */
 export async function deleteUser(transaction, id) {
   // Taking the rows in one order keeps two recounts from deadlocking.
   await sql`select from experiences
     where created_by = ${id} or id in (select experience_id from thumbs where user_id = ${id})
     order by id for no key update`.execute(transaction);
-  await transaction
-    .deleteFrom('experiences')
-    .where('createdBy', '=', id)
-    .where('status', '=', 'draft')
-    .execute();
+  const unpublished = sql`select id from experiences where created_by = ${id} and not was_published`;
+  const { rows } = await sql`select storage_path from photos where experience_id in (${unpublished})
+    except select storage_path from photos where experience_id not in (${unpublished})`.execute(
+    transaction,
+  );
+  await sql`delete from experiences where id in (${unpublished})`.execute(transaction);
   await transaction.deleteFrom('users').where('id', '=', id).execute();
+  return rows.map((row) => row.storagePath);
 }
 
 export const addSession = (db, session) => db.insertInto('sessions').values(session).execute();

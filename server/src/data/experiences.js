@@ -52,11 +52,11 @@ export async function lockExperiences(transaction, ids) {
   return readExperiences(transaction, ids);
 }
 
-/** `{id, title, lat, lng}` of every item, by title. */
+/** `{id, title, town, address, lat, lng}` of every item, by title. */
 export const readPlaces = (db) =>
   db
     .selectFrom('experiences')
-    .select(['id', 'title', 'lat', 'lng'])
+    .select(['id', 'title', 'town', 'address', 'lat', 'lng'])
     .orderBy('title')
     .orderBy('id')
     .execute();

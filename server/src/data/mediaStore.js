@@ -16,6 +16,7 @@ export function createDiskMediaStore(dataDir) {
     folder,
     has: (name) => existsSync(join(folder, name)),
     get: (name) => readFile(join(folder, name)),
+    remove: (name) => rm(join(folder, name), { force: true }),
     async put(name, bytes) {
       await mkdir(folder, { recursive: true });
       // A photo's URL is cached for ever, so it must never name a half-written file.

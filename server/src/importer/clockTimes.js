@@ -6,6 +6,7 @@ const TIME = String.raw`(?:noon|midday|midnight|\d\d?(?:[:h.]\d\d|\d\d|h)?(?: ?[
 export const TIME_SPAN = String.raw`(?:24 ?h(?:ou)?rs|all day|${TIME} ?(?:-|to|till|until|tot) ?${TIME})`;
 
 const NAMED_TIMES = { noon: '12pm', midday: '12pm', midnight: '12am' };
+const EARLIEST_USUAL_HOUR = 6;
 const EXAMPLE = '09:00-17:00';
 
 function readTime(text) {
@@ -31,13 +32,21 @@ export const parseTime = (text) => toClock(readTime(text));
 export function parseTimeSpan(text) {
   if (/^(24 ?h(ou)?rs|all day)$/.test(text)) return { opens: '00:00', closes: '00:00' };
   const [opens, closes] = text.split(/ ?(?:-|tot|to|till|until) ?/).map(readTime);
-  // In "1-5pm" both times are in the afternoon, and in "9-5pm" only the second.
-  if (closes.half && !opens.half && !opens.isPadded && opens.hour <= 12) {
-    const isSameHalf = opens.hour % 12 < closes.hour % 12;
-    opens.half = isSameHalf === (closes.half === 'p') ? 'p' : 'a';
-  }
-  const mayMeanAfternoon = !closes.half && !closes.isPadded && closes.hour < 12;
-  if (mayMeanAfternoon && closes.hour <= opens.hour && opens.hour <= 12)
+  const isLoose = (time) => !time.half && !time.isPadded && time.hour <= 12;
+  const otherHalf = { a: 'p', p: 'a' };
+  const isInOrder = opens.hour % 12 < closes.hour % 12;
+  const bothLoose = isLoose(closes) && !opens.half && opens.hour <= 12;
+  const isAmbiguous =
+    (bothLoose &&
+      closes.hour < 12 &&
+      (closes.hour <= opens.hour || (isLoose(opens) && opens.hour < EARLIEST_USUAL_HOUR))) ||
+    (isLoose(opens) && closes.half === 'a' && closes.hour === 12);
+  if (isAmbiguous)
     throw new Error(`"${text}" is ambiguous; add am and pm, or write it like "${EXAMPLE}"`);
+
+  // A time without am or pm makes the shorter span: "1-5pm" and "5pm-10" stay in the afternoon, "9-5pm" does not.
+  if (closes.half && isLoose(opens)) opens.half = isInOrder ? closes.half : otherHalf[closes.half];
+  else if (opens.half && !closes.half && closes.hour <= 12 && closes.hour > 0)
+    closes.half = isInOrder ? opens.half : otherHalf[opens.half];
   return { opens: toClock(opens), closes: toClock(closes) };
 }

@@ -96,9 +96,11 @@ const COLUMNS = {
 
 export const COLUMN_NAMES = Object.keys(COLUMNS);
 
-/** The column that a heading names, leaving aside a note in brackets: "Price min (R)". */
+/** The column that a heading names, leaving aside a harmless note in brackets: "Price min (R)". */
 export function columnFor(heading) {
-  const key = keyOf(heading.replace(/\(.*\)\W*$/, ''));
+  const key = keyOf(
+    heading.replace(/\((in )?(r|rands?|zar|optional|required|sast|degrees|yes\/no)\)\W*$/i, ''),
+  );
   return COLUMN_NAMES.find((name) => keyOf(name) === key || COLUMNS[name].also?.includes(key));
 }
 

@@ -1,6 +1,9 @@
 import {
   DAY_MS,
+  EXPERIENCE_LIMITS,
   MONTH_NAMES,
+  lengthOf,
+  parseDay,
   clockOf,
   dayOf,
   isoDay,
@@ -18,6 +21,9 @@ const MONTH = `(${MONTHS.join('|')})[a-z]*\\.?`;
 const ORDINAL = String.raw`(\d\d?)(?:st|nd|rd|th)?`;
 const DAY = /(\d{4}-\d\d-\d\d)/;
 const ONLY_TIMES = new RegExp(`^${TIME_SPAN}$`);
+
+// Without seconds, "09:00-17:00" is two times, not a time and its zone.
+const WITH_ZONE = /^\d\d:\d\d(z|\+\d\d:\d\d|:\d\d(\.\d+)?(z|[+-]\d\d:\d\d))$/;
 
 const isoDate = (year, month, day) =>
   [year, MONTHS.indexOf(month) + 1 || month, day]
@@ -57,8 +63,7 @@ function checkedDay(day) {
 }
 
 function toInstant(day, time) {
-  if (/^\d\d:\d\d(:\d\d(\.\d+)?)?(z|[+-]\d\d:\d\d)$/.test(time))
-    return Date.parse(`${day}T${time.toUpperCase()}`);
+  if (WITH_ZONE.test(time)) return Date.parse(`${day}T${time.toUpperCase()}`);
   const [, clock, seconds = 0] = /^(.*?)(?:(?<=:\d\d):([0-5]\d(?:\.\d+)?))?$/.exec(time);
   return (
     sastInstant(day, parseTime(clock)) +
@@ -70,6 +75,18 @@ function toInstant(day, time) {
 const trimJoiners = (text = '') =>
   text.replace(/^(t|[ ,]*(at |from )?)/, '').replace(/ ?(\/|-|to|until)? ?$/, '');
 
+/** The same times on each of a run of days. */
+function onEachDay([firstDay, lastDay], times) {
+  const { opens, closes } = parseTimeSpan(times);
+  const count = parseDay(lastDay) - parseDay(firstDay) + 1;
+  if (count < 1 || count > EXPERIENCE_LIMITS.occurrences)
+    throw new Error(`${firstDay} to ${lastDay} is not 1 to ${EXPERIENCE_LIMITS.occurrences} days`);
+  return Array.from({ length: count }, (_, step) => {
+    const start = sastInstant(firstDay, opens) + step * DAY_MS;
+    return { start, end: start + lengthOf({ opens, closes }) };
+  });
+}
+
 function parseRange(text) {
   const [before, firstDay, ...rest] = withIsoDays(text).split(DAY);
   if (before.replace('from', '').trim() || !firstDay || rest.length > 3) unreadable(text, EXAMPLE);
@@ -79,14 +96,11 @@ function parseRange(text) {
   if (rest.length === 1 && firstTime) {
     const times = firstTime.replace('/', '-');
     if (!ONLY_TIMES.test(times)) throw new Error(`"${text}" needs an end, as in "${EXAMPLE}"`);
-    const { opens, closes } = parseTimeSpan(times);
-    return {
-      start: sastInstant(firstDay, opens),
-      end: sastInstant(firstDay, closes) + (closes > opens ? 0 : DAY_MS),
-    };
+    return onEachDay(days, times);
   }
   if (rest.length === 3 && !/(\/|-|to|until) ?$/.test(rest[0]))
     unreadable(text, '2027-03-06; 2027-03-13');
+  if (!firstTime && ONLY_TIMES.test(lastTime)) return onEachDay(days, lastTime);
   return {
     start: toInstant(days[0], firstTime || '00:00'),
     end: toInstant(days[1], lastTime || '24:00'),
@@ -94,7 +108,7 @@ function parseRange(text) {
 }
 
 export const parseDates = (cell) =>
-  partsOf(simplified(cell), ';').map(parseRange).map(toOccurrence);
+  partsOf(simplified(cell), ';').flatMap(parseRange).map(toOccurrence);
 
 function formatInstant(instant) {
   const seconds = new Date(instant).toISOString().slice(16, 23).replace(':00.000', '');

@@ -54,7 +54,7 @@ function parseRules(text) {
 const endOf = (span) => parseClock(span.opens) + lengthOf(span);
 const overlap = (a, b) => parseClock(a.opens) < endOf(b) && parseClock(b.opens) < endOf(a);
 
-/** A later rule adds to a day's hours, unless it closes the day or overlaps them: then it replaces them. */
+/** A later rule adds to a day's hours, or replaces them if it overlaps them. "Closed" wins wherever it stands. */
 export function parseHours(cell) {
   const text = DAY_GROUPS.reduce(
     (plain, [words, days]) => plain.replace(words, days),
@@ -63,7 +63,10 @@ export function parseHours(cell) {
     .replace(/^(open )?(24\/7|24 ?h(ou)?rs)$|^always open$/, 'mo-su 24 hours')
     .replace(/^(\d.*) (mo-su)$/, '$2 $1');
   const week = WEEKDAY_NAMES.map(() => []);
-  for (const { weekdays, spans } of partsOf(text, ';').flatMap(parseRules)) {
+  const closuresLast = partsOf(text, ';')
+    .flatMap(parseRules)
+    .sort((a, b) => (a.spans.length === 0) - (b.spans.length === 0));
+  for (const { weekdays, spans } of closuresLast) {
     for (const weekday of weekdays) {
       const replaces =
         spans.length === 0 || spans.some((span) => week[weekday].some((old) => overlap(span, old)));

@@ -6,10 +6,10 @@ const SAME_PLACE_M = 100;
 const CELLS_PER_DEGREE = 800;
 const NEIGHBOURING = [-1, 0, 1];
 
-const titleKey = (title) => toWords(title).join(' ') || title;
-const cellOf = (degrees) => Math.floor((degrees ?? 0) * CELLS_PER_DEGREE);
-const apart = (a, b) =>
-  metresBetween({ lat: a.lat ?? 0, lng: a.lng ?? 0 }, { lat: b.lat ?? 0, lng: b.lng ?? 0 });
+const wordsOf = (text) => toWords(text ?? '').join(' ') || (text ?? '');
+const cellOf = (degrees) => Math.floor(degrees * CELLS_PER_DEGREE);
+const hasPoint = ({ lat, lng }) => lat != null && lng != null;
+const addressKey = ({ title, town, address }) => [title, town, address].map(wordsOf).join('|');
 
 /** Places by title and grid cell, so that a chain with a thousand branches costs no more than one. */
 class PlaceIndex {
@@ -17,26 +17,30 @@ class PlaceIndex {
 
   add(place) {
     if (!place.title) return;
-    const key = `${cellOf(place.lat)} ${cellOf(place.lng)} ${titleKey(place.title)}`;
+    const key = hasPoint(place)
+      ? `${cellOf(place.lat)} ${cellOf(place.lng)} ${wordsOf(place.title)}`
+      : addressKey(place);
     if (!this.cells.has(key)) this.cells.set(key, []);
     this.cells.get(key).push(place);
   }
 
-  /** The nearest place with this title within reach, of those that pass a test. */
+  /** The nearest place with this title within reach, of those that pass a test. One without a point goes by its address. */
   find(place, passes = () => true) {
     if (!place.title || this.cells.size === 0) return undefined;
-    const title = titleKey(place.title);
+    const unplaced = () => this.cells.get(addressKey(place))?.find(passes);
+    if (!hasPoint(place)) return unplaced();
+    const title = wordsOf(place.title);
     let nearest;
     for (const north of NEIGHBOURING) {
       for (const east of NEIGHBOURING) {
         const key = `${cellOf(place.lat) + north} ${cellOf(place.lng) + east} ${title}`;
         for (const other of this.cells.get(key) ?? []) {
-          const reachM = nearest ? apart(place, nearest) - 1 : SAME_PLACE_M;
-          if (passes(other) && apart(place, other) <= reachM) nearest = other;
+          const reachM = nearest ? metresBetween(place, nearest) - 1 : SAME_PLACE_M;
+          if (passes(other) && metresBetween(place, other) <= reachM) nearest = other;
         }
       }
     }
-    return nearest;
+    return nearest ?? unplaced();
   }
 }
 
@@ -45,12 +49,19 @@ function groupRows(rows, defaults) {
   const byId = new Map();
   const byPlace = new PlaceIndex();
   for (const row of rows) {
-    const { id, title, lat = defaults.lat, lng = defaults.lng } = row.values;
-    const known = id ? byId.get(id) : byPlace.find({ title, lat, lng });
+    const {
+      id,
+      title,
+      town = defaults.town,
+      address = defaults.address,
+      lat = defaults.lat,
+      lng = defaults.lng,
+    } = row.values;
+    const known = id ? byId.get(id) : byPlace.find({ title, town, address, lat, lng });
     if (known) {
       known.rows.push(row);
     } else {
-      const group = { id, title, lat, lng, rows: [row] };
+      const group = { id, title, town, address, lat, lng, rows: [row] };
       groups.push(group);
       byPlace.add(group);
       if (id) byId.set(id, group);

@@ -35,10 +35,21 @@ function mergePhotos(stored, { photos, photoCredits }, defaults) {
   }));
 }
 
+const DERIVED_FROM = {
+  budget: ['priceMinCents', 'priceMaxCents'],
+  town: ['lat', 'lng'],
+  province: ['lat', 'lng'],
+};
+
+/** Whether a stored field only followed from others that the cells now change. */
+const isOutdated = (field, stored, values) =>
+  DERIVED_FROM[field]?.some((source) => source in values && values[source] !== stored[source]) &&
+  withDefaults({ ...stored, [field]: null })[field] === stored[field];
+
 /** The item as it should be. The cells outrank what is stored, which outranks the defaults. */
 export function mergeValues(stored, values, { defaults, publish }) {
   const kept = Object.entries(stored ?? {}).filter(
-    ([, value]) => value !== null && value.length !== 0,
+    ([field, value]) => value !== null && value.length !== 0 && !isOutdated(field, stored, values),
   );
   const fields = { ...defaults, ...Object.fromEntries(kept), ...values };
   const { data, error } = draftSchema.safeParse(fields);

@@ -20,7 +20,7 @@ function checkSize(bytes, rows = 0) {
   if (rows > MOST_ROWS) throw new Error('it has over 250,000 rows; split it');
 }
 
-function fromGeoJson(bytes) {
+function fromGeoJson(bytes, columnOf) {
   const document = JSON.parse(toText(bytes));
   const features = document?.type === 'Feature' ? [document] : document?.features;
   if (!Array.isArray(features)) throw new Error('it is not a GeoJSON FeatureCollection');
@@ -37,10 +37,16 @@ function fromGeoJson(bytes) {
       .join(';');
   const records = features.map((feature, index) => {
     const { type = 'Point', coordinates } = feature?.geometry ?? {};
+    const own = (axis) => feature?.properties?.[properties.find((name) => columnOf(name) === axis)];
     const values = properties.map((name) => feature?.properties?.[name]);
     return {
       where: `feature ${index + 1}`,
-      cells: [coordinates?.[0], coordinates?.[1], ...values, feature?.id].map(toCell),
+      cells: [
+        coordinates?.[0] ?? own('lng'),
+        coordinates?.[1] ?? own('lat'),
+        ...values,
+        feature?.id,
+      ].map(toCell),
       problem: type !== 'Point' && `its geometry is a ${type}, not a Point`,
     };
   });
@@ -48,8 +54,8 @@ function fromGeoJson(bytes) {
 }
 
 /** Spreadsheets often have a title above the headings, so the row with most known ones is taken. */
-function findHeadings(rows, isHeading) {
-  const scores = rows.map((cells) => cells.filter(isHeading).length);
+function findHeadings(rows, columnOf) {
+  const scores = rows.map((cells) => cells.filter((cell) => columnOf(cell)).length);
   const score = Math.max(0, ...scores);
   return { index: Math.max(0, scores.indexOf(score)), score };
 }
@@ -59,7 +65,7 @@ function toTable([first, ...records]) {
   const width = headings.findLastIndex((heading) => !isBlank(heading)) + 1;
   for (const record of records) {
     if (!record.cells.slice(width).every(isBlank))
-      record.problem =
+      record.problem ??=
         'it has more cells than there are headings; is a comma or quote out of place?';
   }
   const isData = ({ cells }) =>
@@ -67,14 +73,14 @@ function toTable([first, ...records]) {
   return { headings, records: records.filter(isData) };
 }
 
-function fromCsv(bytes, isHeading) {
+function fromCsv(bytes, columnOf) {
   const text = toText(bytes).replace(/\r\n?/g, '\n');
   const lines = text.split('\n', LINES_ABOVE_HEADINGS);
   const [{ delimiter, index }] = DELIMITERS.map((mark) => ({
     delimiter: mark,
     ...findHeadings(
       lines.map((line) => line.split(mark)),
-      isHeading,
+      columnOf,
     ),
   })).sort((a, b) => b.score - a.score);
 
@@ -93,6 +99,13 @@ function fromCsv(bytes, isHeading) {
     }),
   });
   checkSize(0, records.length - 1);
+  // A cell keeps its opening quote when that is not properly closed, and takes in the rows up to the next one.
+  const hasSwallowedRows = (cell) =>
+    /^".*\n/s.test(cell) && cell.split(delimiter).length >= records[0].cells.length;
+  for (const record of records) {
+    if (record.cells.some(hasSwallowedRows))
+      record.problem = 'a quote is left open, and the lines after it were read as one cell';
+  }
   return [toTable(records)];
 }
 
@@ -102,7 +115,7 @@ const sheetCell = (value) =>
     ? new Date(Math.round(value / 60_000) * 60_000).toISOString().slice(0, 16).replace('T00:00', '')
     : String(value ?? '');
 
-async function fromWorkbook(bytes, isHeading) {
+async function fromWorkbook(bytes, columnOf) {
   let unzippedBytes = 0;
   unzipSync(bytes, {
     filter: ({ name, originalSize }) =>
@@ -113,7 +126,7 @@ async function fromWorkbook(bytes, isHeading) {
     .map(({ sheet, data }) => {
       checkSize(0, data.length - 1);
       const rows = data.map((cells) => cells.map(sheetCell));
-      const { index } = findHeadings(rows.slice(0, LINES_ABOVE_HEADINGS), isHeading);
+      const { index } = findHeadings(rows.slice(0, LINES_ABOVE_HEADINGS), columnOf);
       const records = rows.map((cells, at) => ({
         where: `sheet "${sheet}", row ${at + 1}`,
         cells,
@@ -124,14 +137,14 @@ async function fromWorkbook(bytes, isHeading) {
 
 const READERS = { '.xlsx': fromWorkbook, '.geojson': fromGeoJson, '.json': fromGeoJson };
 
-/** A file's tables, as `[{headings, records: [{where, cells, problem}]}]`. */
-export async function readRecords(path, isHeading) {
+/** A file's tables, as `[{headings, records: [{where, cells, problem}]}]`. `columnOf` names the column that a heading is for. */
+export async function readRecords(path, columnOf) {
   try {
     const extension = extname(path).toLowerCase();
     if (['.xls', '.ods', '.numbers'].includes(extension))
       throw new Error('save it as .xlsx or .csv first');
     checkSize((await stat(path)).size);
-    return await (READERS[extension] ?? fromCsv)(await readFile(path), isHeading);
+    return await (READERS[extension] ?? fromCsv)(await readFile(path), columnOf);
   } catch (error) {
     throw new UserError(`${path} cannot be read: ${error.message}`);
   }

@@ -37,11 +37,9 @@ function toRow(path, { where, cells, problem }, matched) {
 
 /** A file as `{rows, unused}`; each row is `{label, values, refusals, warnings}`. */
 export async function readRows(path, mapped = {}) {
-  const mappedKeys = Object.values(mapped).map(keyOf);
-  const tables = await readRecords(
-    path,
-    (text) => columnFor(text) || mappedKeys.includes(keyOf(text)),
-  );
+  const mappedColumn = (text) =>
+    Object.keys(mapped).find((column) => keyOf(mapped[column]) === keyOf(text));
+  const tables = await readRecords(path, (text) => mappedColumn(text) ?? columnFor(text));
   const missing = Object.values(mapped).find(
     (wanted) => !tables.some(({ headings }) => headings.map(keyOf).includes(keyOf(wanted))),
   );

@@ -16,6 +16,8 @@ const EXAMPLE = 'last Saturday 09:00-14:00 until 2027-11-30';
 
 export const parseRepeats = (cell) =>
   partsOf(simplified(cell), ';').map((rule) => {
+    if (/^every (second|2nd) /.test(rule) && !/month/.test(rule))
+      throw new Error(`"${rule}" may mean fortnightly; add "of the month", or list the dates`);
     const [, week, weekday, times, rest] = REPEAT.exec(rule) ?? unreadable(rule, EXAMPLE);
     const [, from, until, except = ''] =
       BOUNDS.exec(withIsoDays(rest)) ?? unreadable(rule, EXAMPLE);

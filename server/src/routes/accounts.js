@@ -55,7 +55,7 @@ export const ACCOUNT_CALLS = [
     path: '/me',
     summary: 'Delete the account',
     changesCatalogue: true,
-    handle: ({ caller }, { db }) => deleteAccount(db, caller.member),
+    handle: ({ caller }, stores) => deleteAccount(stores, caller.member),
   },
   {
     method: 'post',

@@ -1,5 +1,6 @@
 import cors from 'cors';
 import express from 'express';
+import { returnBuffer } from '../catalogue/replyBuffers.js';
 import { parseOrRefuse } from '../errors.js';
 import { requireCaller } from '../middleware/caller.js';
 import { logCall } from '../middleware/logCall.js';
@@ -16,6 +17,7 @@ function reply(res, result) {
     typeof result === 'string' || Buffer.isBuffer(result) ? result : JSON.stringify(result);
   res.setHeader('Content-Type', 'application/json; charset=utf-8');
   res.setHeader('Content-Length', Buffer.byteLength(json));
+  if (Buffer.isBuffer(json)) res.on('finish', () => returnBuffer(json));
   res.end(json);
 }
 

@@ -4,6 +4,7 @@ import * as accounts from '../data/accounts.js';
 import { inTransaction } from '../data/database.js';
 import { ApiError, UserError, invalid, signedOut } from '../errors.js';
 import { forgetGuessesAt, spendGuess, spendSignUp } from './guessLimits.js';
+import { deletePhoto } from './photos.js';
 
 const hashPassword = (password) => hash(password, { algorithm: Algorithm.Argon2id });
 const hashToken = (token) => createHash('sha256').update(token).digest('hex');
@@ -67,11 +68,13 @@ export async function changeProfile(db, caller, change) {
   return { profile: { ...caller.member, ...change } };
 }
 
-export const deleteAccount = (db, member) =>
-  writeAs(db, { member }, async (transaction) => {
-    await accounts.deleteUser(transaction, member.id);
+export async function deleteAccount({ db, mediaStore }, member) {
+  const unusedPhotos = await writeAs(db, { member }, async (transaction) => {
     await forgetGuessesAt(transaction, member.email);
+    return accounts.deleteUser(transaction, member.id);
   });
+  for (const storagePath of unusedPhotos) await deletePhoto(mediaStore, storagePath);
+}
 
 async function userWithEmail(db, email) {
   const user = await accounts.findUserByEmail(db, email.trim().toLowerCase());

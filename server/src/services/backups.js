@@ -41,7 +41,8 @@ export async function writeBackup({ db, mediaStore }, folder) {
     rowCounts[table] = 0;
     for await (const rows of readTable(transaction, table)) {
       rowCounts[table] += rows.length;
-      yield `${rows.join('\n')}\n`;
+      // Some versions of Node's readline also end a line at these two.
+      yield `${rows.join('\n').replace(/[\u2028\u2029]/g, (mark) => `\\u${mark.charCodeAt(0).toString(16)}`)}\n`;
     }
   }
   const storagePaths = await inSnapshot(db, async (transaction) => {

@@ -70,3 +70,6 @@ export async function storePhoto(mediaStore, bytes) {
   const thumbhash = Buffer.from(rgbaToThumbHash(48, 32, tiny)).toString('base64');
   return { storagePath, width, height, thumbhash };
 }
+
+export const deletePhoto = (mediaStore, storagePath) =>
+  Promise.all(PHOTO_SIZES.map((size) => mediaStore.remove(photoFileName(storagePath, size))));

@@ -15,7 +15,8 @@ export default function SpotList({ bbox, query, location, clock, onOpen }) {
     const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
     return {
       ...query,
-      ...middle, similar: false,
+      ...middle,
+      similar: false,
       radiusKm: (metresBetween(middle, { lat: north, lng: east }) + 1) / 1000,
     };
   }, [query, west, south, east, north]);
