@@ -1,6 +1,7 @@
 /** A phone without screens: the app's real stores and services, on its own storage and a network that can fail. */
 
 const LARGEST_VALUE = 2_000_000;
+const STORED_STORES = 5;
 const networks = [];
 
 global.fetch = (url, options) => {
@@ -62,7 +63,7 @@ export async function newPhone(stored = {}) {
       );
       await new Promise((resolve) =>
         phone.app.useStorageStatus.subscribe(
-          ({ storesLoading }) => storesLoading === 0 && resolve(),
+          ({ opened }) => opened.length === STORED_STORES && resolve(),
         ),
       );
     },

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import PropTypes from 'prop-types';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
+import usePhotosInView from '../hooks/usePhotosInView';
 import { idOf, isGone } from '../utils/cards';
 import { clockShape } from '../utils/shapes';
 import CardRow from './CardRow';
@@ -28,12 +29,13 @@ export default function CardList({
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
+  const { photosWanted, onScroll, onHeaderLayout } = usePhotosInView(Boolean(header));
   const handleRefresh = () => {
     setRefreshing(true);
     onRefresh().finally(() => setRefreshing(false));
   };
   const renderCard = useCallback(
-    ({ item: card }) =>
+    ({ item: card, index }) =>
       card.isMissing || isGone(card, clock.now) ? (
         <View className="mb-3">
           <CardRow card={card} clock={clock} onOpen={onOpen}>
@@ -41,9 +43,14 @@ export default function CardList({
           </CardRow>
         </View>
       ) : (
-        <ExperienceCard card={card} clock={clock} onOpen={onOpen} />
+        <ExperienceCard
+          isPhotoDeferred={index >= photosWanted}
+          card={card}
+          clock={clock}
+          onOpen={onOpen}
+        />
       ),
-    [clock, onOpen],
+    [clock, photosWanted, onOpen],
   );
   return (
     <FlashList
@@ -52,7 +59,8 @@ export default function CardList({
       data={cards}
       keyExtractor={idOf}
       renderItem={renderCard}
-      ListHeaderComponent={header}
+      ListHeaderComponent={header && <View onLayout={onHeaderLayout}>{header}</View>}
+      onScroll={onScroll}
       ListEmptyComponent={empty}
       refreshing={isRefreshing}
       onRefresh={onRefresh && handleRefresh}

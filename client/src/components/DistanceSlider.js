@@ -15,6 +15,7 @@ export default function DistanceSlider({ radiusKm, onChange }) {
       </SectionTitle>
       <View className="px-4">
         <StepSlider
+          testID="distance-slider"
           label="Distance"
           valueText={text}
           value={STOPS_KM.indexOf(radiusKm ?? null)}

@@ -11,7 +11,7 @@ import PhotoCaption from './PhotoCaption';
 import StatusRow from './StatusRow';
 import ThumbsCount from './ThumbsCount';
 
-export default function ExperienceCard({ card, clock, onOpen }) {
+export default function ExperienceCard({ card, clock, isPhotoDeferred, onOpen }) {
   return (
     <View
       testID="card"
@@ -24,7 +24,13 @@ export default function ExperienceCard({ card, clock, onOpen }) {
         className="active:opacity-80"
       >
         <View>
-          <Photo photo={card.photo} size="cardUrl" category={card.category} ratio={16 / 9} />
+          <Photo
+            photo={card.photo}
+            size="cardUrl"
+            category={card.category}
+            ratio={16 / 9}
+            isDeferred={isPhotoDeferred}
+          />
           <PhotoCaption title={card.title} note={formatDistance(card.distanceM)} />
           <View className="absolute left-2.5 top-2.5">
             <CardMarks card={card} />
@@ -44,5 +50,6 @@ export default function ExperienceCard({ card, clock, onOpen }) {
 ExperienceCard.propTypes = {
   card: cardShape.isRequired,
   clock: clockShape.isRequired,
+  isPhotoDeferred: PropTypes.bool,
   onOpen: PropTypes.func.isRequired,
 };

@@ -2,10 +2,11 @@ import Slider from '@react-native-community/slider';
 import PropTypes from 'prop-types';
 import usePalette from '../theme/usePalette';
 
-export default function StepSlider({ label, value, max, valueText, onChange }) {
+export default function StepSlider({ testID, label, value, max, valueText, onChange }) {
   const { accent, muted } = usePalette();
   return (
     <Slider
+      testID={testID}
       aria-label={label}
       aria-valuetext={valueText}
       step={1}
@@ -21,6 +22,7 @@ export default function StepSlider({ label, value, max, valueText, onChange }) {
 }
 
 StepSlider.propTypes = {
+  testID: PropTypes.string,
   label: PropTypes.string.isRequired,
   value: PropTypes.number.isRequired,
   max: PropTypes.number.isRequired,

@@ -2,10 +2,11 @@ import PropTypes from 'prop-types';
 import usePalette from '../theme/usePalette';
 
 /** The community slider ignores arrow keys on the web. */
-export default function StepSlider({ label, value, max, valueText, onChange }) {
+export default function StepSlider({ testID, label, value, max, valueText, onChange }) {
   return (
     <input
       type="range"
+      data-testid={testID}
       aria-label={label}
       aria-valuetext={valueText}
       min={0}
@@ -18,6 +19,7 @@ export default function StepSlider({ label, value, max, valueText, onChange }) {
 }
 
 StepSlider.propTypes = {
+  testID: PropTypes.string,
   label: PropTypes.string.isRequired,
   value: PropTypes.number.isRequired,
   max: PropTypes.number.isRequired,

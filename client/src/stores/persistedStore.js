@@ -5,10 +5,7 @@ import { onChangeElsewhere } from '../services/otherTabs';
 import { showNotice } from './noticeStore';
 
 /** `problem` is 'newer' or 'unreadable' once a store cannot be opened. The app then writes nothing. */
-export const useStorageStatus = create(() => ({ problem: null, storesLoading: 0 }));
-
-const countLoading = (step) =>
-  useStorageStatus.setState(({ storesLoading }) => ({ storesLoading: storesLoading + step }));
+export const useStorageStatus = create(() => ({ problem: null, opened: [] }));
 
 const storage = {
   getItem: (name) => AsyncStorage.getItem(name),
@@ -26,8 +23,6 @@ class NewerFormatError extends Error {}
  */
 export function persistedStore(name, initialise, { upgrades = [], ...options } = {}) {
   const version = upgrades.length + 1;
-  let isFirstLoad = true;
-  countLoading(1);
   const store = create(
     persist(initialise, {
       ...options,
@@ -43,8 +38,7 @@ export function persistedStore(name, initialise, { upgrades = [], ...options } =
           useStorageStatus.setState({
             problem: error instanceof NewerFormatError ? 'newer' : 'unreadable',
           });
-        if (isFirstLoad) countLoading(-1);
-        isFirstLoad = false;
+        useStorageStatus.setState(({ opened }) => ({ opened: [...new Set([...opened, name])] }));
       },
     }),
   );

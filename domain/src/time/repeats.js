@@ -4,7 +4,7 @@ import { DAY_MS, dayOf, lengthOf, parseClock, parseDay, startOfDay } from './sas
 // Node loads rrule's CommonJS build, and Metro its ES modules.
 const { RRule, Weekday } = rruleModule.default ?? rruleModule;
 
-const BLOCK_DAYS = 366;
+const BLOCK_DAYS = 91;
 const LONGEST_GAP_DAYS = 35;
 
 // Expanding a rule is slow, but the whole catalogue shares 42 weekday patterns.

@@ -15,12 +15,15 @@ export const toOccurrence = ({ start, end }) => ({
   endsAt: new Date(end).toISOString(),
 });
 
+const goesByDates = ({ category, hours = [], occurrences = [], repeats = [] }) =>
+  category === 'event' || (occurrences.length + repeats.length > 0 && hours.length === 0);
+
 /** An item's hours, occurrences and repeats, in the numbers that the rules below work on. */
 export function toTimetable({ category, hours = [], occurrences = [], repeats = [] }) {
   const dates = occurrences.map(toSpan).sort(soonestFirst);
   const rules = repeats.map(toRule);
   const hasDates = dates.length + rules.length > 0;
-  const byDatesAlone = category === 'event' || (hasDates && hours.length === 0);
+  const byDatesAlone = goesByDates({ category, hours, occurrences, repeats });
   return {
     dates,
     rules,
@@ -33,7 +36,7 @@ export function toTimetable({ category, hours = [], occurrences = [], repeats = 
 }
 
 /** Whether an item that goes by its dates has none left. */
-export const hasEnded = (item, now) => toTimetable(item).listedUntil <= now;
+export const hasEnded = (item, now) => goesByDates(item) && toTimetable(item).listedUntil <= now;
 
 /** The earliest date that has not ended by `instant`, or null. */
 export function nextDate({ dates, rules }, instant) {

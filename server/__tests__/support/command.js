@@ -14,7 +14,7 @@ function start(settings, args) {
     RATE_LIMIT: '0',
     ...settings,
   };
-  const child = spawn(process.execPath, [CLI, ...args], { env });
+  const child = spawn(process.execPath, [settings.COMMAND ?? CLI, ...args], { env });
   const run = { child, output: '' };
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', (text) => (run.output += text));

@@ -9,7 +9,7 @@ const LOWEST_QUALITY = 5;
 
 const FULL = { width: 1280, height: 1280, fit: 'inside', quality: 60, mostBytes: 250_000 };
 const CROPS = {
-  thumb: { width: 360, height: 240, quality: 45, mostBytes: 12_000 },
+  thumb: { width: 360, height: 240, quality: 45, mostBytes: 10_000 },
   card: { width: 720, height: 405, quality: 50, mostBytes: 66_000 },
 };
 

@@ -1,0 +1,21 @@
+# A hidden category leaves the feed, search and the map, and returns when unhidden.
+appId: ${APP_ID}
+---
+- runFlow: steps/choose-stellenbosch.yml
+- tapOn: Search
+- tapOn: Search by name
+- inputText: plein street courtyard
+- pressKey: Enter
+- longPressOn: .*Plein Street Courtyard Coffee.*
+- tapOn: Hide category
+- assertVisible: No matches
+- tapOn: Show on map
+- assertNotVisible: Plein Street Courtyard Coffee
+- tapOn: Feed
+- assertNotVisible: .*Plein Street Courtyard Coffee.*
+- tapOn: Profile
+- tapOn: Unhide Food
+- tapOn: Map
+- assertVisible: Plein Street Courtyard Coffee
+- tapOn: Search
+- assertVisible: 1 found
