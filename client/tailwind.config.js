@@ -9,6 +9,8 @@ module.exports = {
       colors: {
         ...fixed,
         ...Object.fromEntries(Object.keys(light).map((name) => [name, `var(--${name})`])),
+        // Tailwind's reset gives this shade to empty inputs on the web.
+        gray: { 400: 'var(--muted)' },
       },
       keyframes: { 'slide-up': { from: { transform: 'translateY(100%)' } } },
       animation: { 'slide-up': 'slide-up 200ms ease-out' },

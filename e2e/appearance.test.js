@@ -79,3 +79,16 @@ test('a keyboard alone reaches a place and saves it', async () => {
   await tabToAndPress(page.getByRole('button', { name: /^Save / }));
   expect(await page.getByRole('button', { name: /^Unsave / }).textContent()).toContain('Saved');
 });
+
+test('the Tab key goes down the feed in order, past its first page', async () => {
+  const { page, cards } = await app.openFeed();
+  await cards().first().getByRole('link').focus();
+  const distances = [];
+  while (distances.length < 25) {
+    const [, amount, unit] = /([\d.]+) (k?m)/.exec(await page.locator(':focus').innerText());
+    distances.push(amount * (unit === 'km' ? 1000 : 1));
+    await page.waitForTimeout(250);
+    for (const key of ['Tab', 'Tab']) await page.keyboard.press(key);
+  }
+  expect(distances).toEqual(distances.toSorted((a, b) => a - b));
+});

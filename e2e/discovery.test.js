@@ -174,3 +174,13 @@ test('feed pills narrow the rails and the list to a category, a tag or an occasi
     `${(await app.server.call('get', '/experiences?lat=-33&lng=19&tag=kids')).body.total} found`,
   );
 });
+
+test('a return visit shows its cards with no connection at all', async () => {
+  const { page, cards, see, setOffline } = await app.openFeed();
+  await eventually(() => page.evaluate('localStorage["query-cache"]?.includes("rails")'), true);
+  await page.goto('about:blank');
+  await setOffline(true);
+  await page.goto(app.server.url);
+  await see('Offline');
+  expect(await cards().first().textContent()).toMatch(/\d k?m/);
+});

@@ -1,15 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
 import PropTypes from 'prop-types';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import usePhotosInView from '../hooks/usePhotosInView';
-import { idOf, isGone } from '../utils/cards';
+import { isGone } from '../utils/cards';
 import { clockShape } from '../utils/shapes';
 import CardRow from './CardRow';
 import ExperienceCard from './ExperienceCard';
 import HeartButton from './HeartButton';
 
 const FROM_THE_TOP = { disabled: true };
+// A browser's keyboard and screen reader follow the order in which cards were made. So there none
+// is recycled, and everywhere a card is keyed by its place in the list.
+const RECYCLING = Platform.select({
+  web: { maxItemsInRecyclePool: 0, getItemType: (card, place) => place },
+});
 
 /** A saved item that is over, or not fetched yet, shows as a row. `onRefresh` returns a promise.
  * A new `resetKey` goes back to the top. */
@@ -57,7 +62,6 @@ export default function CardList({
       ref={list}
       testID={testID}
       data={cards}
-      keyExtractor={idOf}
       renderItem={renderCard}
       ListHeaderComponent={header && <View onLayout={onHeaderLayout}>{header}</View>}
       onScroll={onScroll}
@@ -68,6 +72,7 @@ export default function CardList({
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"
+      {...RECYCLING}
     />
   );
 }

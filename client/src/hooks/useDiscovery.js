@@ -1,6 +1,6 @@
 import { CachedCatalogue, HOUR_MS, MINUTE_MS, hasEnded } from '@local-experiences/domain';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { fetchFromApi } from '../services/api';
 import { cachedCards } from '../services/cachedCards';
 import { useKeptCardStore } from '../stores/keptCardStore';
@@ -35,27 +35,35 @@ function usePages(path, call, query, now, options) {
   const needsCache =
     isOffline && options?.enabled !== false && (!data || isPlaceholderData || call === 'search');
 
-  const shown = useMemo(() => {
-    const offlinePage = needsCache && answerOffline(call, { ...query, ...hides }, now);
-    const pages = offlinePage ? [offlinePage] : (data?.pages ?? []);
-    const current = (cards = []) => cards.filter((card) => isShown(card) && !hasEnded(card, now));
-    const [first] = pages;
+  const offlinePage = useMemo(
+    () => needsCache && answerOffline(call, { ...query, ...hides }, now),
+    [needsCache, call, query, hides, now],
+  );
+  const current = useCallback(
+    (cards = []) => cards.filter((card) => isShown(card) && !hasEnded(card, now)),
+    [isShown, now],
+  );
+  const first = offlinePage || data?.pages[0];
+  const firstPage = useMemo(() => {
     const rails = Object.entries(first?.rails ?? {}).map(([name, cards]) => [name, current(cards)]);
-    return {
-      firstPage: first && {
-        ...first,
-        rails: Object.fromEntries(rails),
-        similar: current(first.similar),
-      },
-      items: current(uniqueById(pages.flatMap((page) => page.items))),
-    };
-  }, [needsCache, call, query, hides, isShown, now, data]);
+    return first && { ...first, rails: Object.fromEntries(rails), similar: current(first.similar) };
+  }, [first, current]);
+  const items = useMemo(
+    () =>
+      current(
+        offlinePage
+          ? offlinePage.items
+          : uniqueById(data?.pages.flatMap((page) => page.items) ?? []),
+      ),
+    [offlinePage, data, current],
+  );
 
   return {
-    ...shown,
+    firstPage,
+    items,
     isOffline,
     isOutdated: isPlaceholderData && !needsCache,
-    hasFailed: !shown.firstPage && (isOffline || result.isError),
+    hasFailed: !firstPage && (isOffline || result.isError),
     refresh: result.refetch,
     loadMore: () => hasNextPage && !isFetching && result.fetchNextPage(),
   };

@@ -1,4 +1,3 @@
-import { RAILS, weekendWindow } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -6,11 +5,11 @@ import Button from '../components/Button';
 import CardList from '../components/CardList';
 import EmptyFeed from '../components/EmptyFeed';
 import FeedPills from '../components/FeedPills';
+import FeedRails from '../components/FeedRails';
 import LocationHeader from '../components/LocationHeader';
 import OfflineBanner from '../components/OfflineBanner';
 import Pending from '../components/Pending';
 import RadiusPills from '../components/RadiusPills';
-import Rail from '../components/Rail';
 import SectionTitle from '../components/SectionTitle';
 import Sheet from '../components/Sheet';
 import useClock from '../hooks/useClock';
@@ -59,24 +58,22 @@ export default function FeedScreen({ navigation }) {
     setRadius(step);
     setChoosingRadius(false);
   };
-  const handleSeeAll = (filters) => {
-    useSearchStore.getState().startWith({ ...filters, category: query.category, tag: query.tag });
-    navigation.navigate('Search');
-  };
+  const handleSeeAll = useCallback(
+    (filters) => {
+      useSearchStore.getState().startWith({ ...filters, category: query.category, tag: query.tag });
+      navigation.navigate('Search');
+    },
+    [navigation, query],
+  );
 
   const header = feed.firstPage && (
     <View>
-      {Object.entries(RAILS).map(([name, { title, filters }]) => (
-        <Rail
-          key={name}
-          title={title}
-          cards={feed.firstPage.rails[name]}
-          clock={clock}
-          dateWindow={filters.date && weekendWindow(clock.now)}
-          onOpen={handleOpen}
-          onSeeAll={() => handleSeeAll(filters)}
-        />
-      ))}
+      <FeedRails
+        rails={feed.firstPage.rails}
+        clock={clock}
+        onOpen={handleOpen}
+        onSeeAll={handleSeeAll}
+      />
       <SectionTitle title="Nearest first">
         <Button
           variant="plain"

@@ -9,8 +9,13 @@ import { showSharePage } from './sharePage.js';
 const WEB_BUILD = fileURLToPath(new URL('../../../client/dist', import.meta.url));
 const FOR_EVER = { immutable: true, maxAge: '1y', index: false };
 
-// A return visit starts from the cached page, and takes in a new release for the visit after.
-const SHOW_THEN_REFRESH = { 'Cache-Control': 'max-age=0, stale-while-revalidate=604800' };
+// A return visit starts from the cached page, which the app then renews for the visit after.
+// Browsers ignore stale-while-revalidate on a page.
+const PAGE = {
+  root: WEB_BUILD,
+  lastModified: false,
+  headers: { 'Cache-Control': 'private, max-age=604800' },
+};
 
 /** Everything but the API: photos, shared pages and the web app. */
 export function webRoutes(resources) {
@@ -30,7 +35,7 @@ export function webRoutes(resources) {
   }
   router.get('/favicon.ico', express.static(WEB_BUILD, { maxAge: '1d' }));
   router.get(/^\/(?!(api|media|_expo|assets|\.well-known)\/)/, (req, res) =>
-    res.sendFile('index.html', { root: WEB_BUILD, headers: SHOW_THEN_REFRESH }),
+    res.sendFile('index.html', PAGE),
   );
   return router;
 }

@@ -1,0 +1,2 @@
+/** An installed app has no page to renew. */
+export function renewCachedPage() {}
