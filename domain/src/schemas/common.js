@@ -13,7 +13,7 @@ const UNSTORABLE = /[\0\p{Cs}]/u;
 /** Trimmed text that PostgreSQL can store. */
 export const plainText = (label, maxLength) =>
   z
-    .string(`${label} must be text`)
+    .string({ error: ({ input }) => `${label} ${input == null ? 'is missing' : 'must be text'}` })
     .trim()
     .max(maxLength, `${label} can have at most ${maxLength} characters`)
     .refine((text) => !UNSTORABLE.test(text), `${label} contains a character that cannot be stored`)

@@ -122,3 +122,16 @@ test('a quote that is left open refuses its row, rather than swallowing the next
   );
   expect(row.refusals).toEqual([expect.stringContaining('quote is left open')]);
 });
+
+test('a file that writes one month first has its ambiguous days refused', async () => {
+  const rows = await read(
+    'american.csv',
+    'title,dates\nFair,03/06/2027\nBall,09/24/2027\nRace,05/05/2027',
+  );
+  expect(rows.map(({ refusals }) => refusals)).toEqual([
+    [expect.stringContaining('03/06/2027 is ambiguous in a file that also has 09/24/2027')],
+    [],
+    [],
+  ]);
+  expect(rows[1].warnings).toEqual([expect.stringContaining('write the day before the month')]);
+});

@@ -25,6 +25,8 @@ const ONLY_TIMES = new RegExp(`^${TIME_SPAN}$`);
 // Without seconds, "09:00-17:00" is two times, not a time and its zone.
 const WITH_ZONE = /^\d\d:\d\d(z|\+\d\d:\d\d|:\d\d(\.\d+)?(z|[+-]\d\d:\d\d))$/;
 
+const YEAR_LAST = /(?<![\d:]|\d{4}-|\d{4}-\d\d-)(\d\d?)([/.-])(\d\d?)\2(\d{4})\b/g;
+
 const isoDate = (year, month, day) =>
   [year, MONTHS.indexOf(month) + 1 || month, day]
     .map((part) => String(part).padStart(2, '0'))
@@ -34,10 +36,7 @@ const isoDate = (year, month, day) =>
 const DAY_FORMS = [
   [/\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /g, ''],
   [/\b(\d{4})[/.](\d\d?)[/.](\d\d?)\b/g, (_, year, month, day) => isoDate(year, month, day)],
-  [
-    /(?<![\d:]|\d{4}-|\d{4}-\d\d-)(\d\d?)([/.-])(\d\d?)\2(\d{4})\b/g,
-    (_, day, mark, month, year) => isoDate(year, month, day),
-  ],
+  [YEAR_LAST, (_, day, mark, month, year) => isoDate(year, month, day)],
   [
     new RegExp(`^${ORDINAL}(?: ${MONTH})? ?(?:-|to) ?${ORDINAL} ${MONTH} (\\d{4})$`),
     (_, first, firstMonth, last, month, year) =>
@@ -56,6 +55,17 @@ const DAY_FORMS = [
 /** Simplified text with each day in it written YYYY-MM-DD. */
 export const withIsoDays = (text) =>
   DAY_FORMS.reduce((result, [form, toIso]) => result.replace(form, toIso), text);
+
+const yearLastDay = (text, isWanted) =>
+  [...text.matchAll(YEAR_LAST)].find(([, first, , second]) => isWanted(+first, +second))?.[0];
+
+/** A day in the text that can only be month first, such as 09/24/2027. */
+export const monthFirstDay = (text) =>
+  yearLastDay(text, (first, second) => first <= 12 && second > 12);
+
+/** A day in the text that is another day when read month first, such as 03/06/2027. */
+export const twoWayDay = (text) =>
+  yearLastDay(text, (first, second) => first <= 12 && second <= 12 && first !== second);
 
 function checkedDay(day) {
   if (calendarDay.safeParse(day).success) return day;

@@ -1,6 +1,7 @@
 import { dirname, resolve } from 'node:path';
 import { UserError } from '../errors.js';
 import { columnFor, readCells } from './columns.js';
+import { monthFirstDay, twoWayDay } from './datesColumn.js';
 import { readRecords } from './readRecords.js';
 import { keyOf } from './valueReaders.js';
 
@@ -35,6 +36,21 @@ function toRow(path, { where, cells, problem }, matched) {
   return row;
 }
 
+/** Once a table has written a month first, its other days cannot be trusted to be day first. */
+function toRows(path, { records }, matched) {
+  const daysIn = ({ cells }) => `${cells[matched.dates]} ${cells[matched.repeats]}`;
+  const monthFirst = records.map((record) => monthFirstDay(daysIn(record))).find(Boolean);
+  return records.map((record) => {
+    const row = toRow(path, record, matched);
+    const doubted = monthFirst && twoWayDay(daysIn(record));
+    if (doubted)
+      row.refusals.push(
+        `${doubted} is ambiguous in a file that also has ${monthFirst}; write its days as YYYY-MM-DD`,
+      );
+    return row;
+  });
+}
+
 /** A file as `{rows, unused}`; each row is `{label, values, refusals, warnings}`. */
 export async function readRows(path, mapped = {}) {
   const mappedColumn = (text) =>
@@ -57,7 +73,7 @@ export async function readRows(path, mapped = {}) {
     }
     const used = new Set(Object.values(matched).map((at) => table.headings[at]));
     unused.push(...table.headings.filter((heading) => heading.trim() && !used.has(heading)));
-    return [table.records.map((record) => toRow(path, record, matched))];
+    return [toRows(path, table, matched)];
   });
   if (rowsByTable.length === 0)
     throw new UserError(
