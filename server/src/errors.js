@@ -27,7 +27,9 @@ export function parseOrRefuse(schema, input) {
   return data;
 }
 
-export const isDiskFull = (error) => ['ENOSPC', 'EDQUOT', '53100'].includes(error.code);
+// The embedded database's file system gives only WASI's number for ENOSPC.
+export const isDiskFull = ({ code, name, errno }) =>
+  ['ENOSPC', 'EDQUOT', '53100'].includes(code) || (name === 'ErrnoError' && errno === 51);
 
 /** Whether an error means that the database cannot be reached just now. */
 export const isOutage = (error) =>
