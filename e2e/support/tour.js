@@ -50,11 +50,13 @@ export async function tour(app, { theme, viewport }, visit) {
   await back();
   await button('Curator console').click();
   await at('console', phone.rows().first());
-  await page.getByRole('link').first().click();
+  const venue = items.find(({ hours, repeats }) => hours.length > 0 && repeats.length === 0);
+  await field('Search your experiences').fill(venue.title);
+  await page.getByRole('link', { name: venue.title }).click();
   await at('editor', field('Title'));
   await button('Add a date').click();
   await button('Add a repeat').click();
-  await button('Skip a day').click();
+  await button('Skip a day of repeat 1').click();
   await at('editor-dates', button('Remove repeat 1'));
   await button('Move the pin').click();
   await at('pin', 'Place the pin here');

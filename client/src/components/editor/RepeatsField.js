@@ -90,6 +90,7 @@ export default function RepeatsField({ repeats, today, error, onChange }) {
                 key={bound}
                 icon="add"
                 label={label}
+                name={`${label}: add to ${name}`}
                 onPress={() => change({ [bound]: today })}
               />
             ),
@@ -97,6 +98,7 @@ export default function RepeatsField({ repeats, today, error, onChange }) {
         <Pill
           icon="add"
           label="Skip a day"
+          name={`Skip a day of ${name}`}
           onPress={() => change({ except: [...repeat.except, today] })}
         />
       </View>
