@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { createMemoryMediaStore } from '../src/data/mediaStore.js';
 import { storePhoto } from '../src/services/photos.js';
+import { createMemoryMediaStore } from './support/memoryMediaStore.js';
 import { picture } from './support/pictures.js';
 
 test.each(['jpeg', 'webp'])(

@@ -5,6 +5,12 @@ export function* inBatches(items) {
   for (let at = 0; at < items.length; at += BATCH_SIZE) yield items.slice(at, at + BATCH_SIZE);
 }
 
+/** Yields an array's entries while emptying it, so that memory is freed as the work goes. */
+export function* draining(items) {
+  items.reverse();
+  while (items.length > 0) yield items.pop();
+}
+
 const BATCHES_AHEAD = 3;
 
 /** Yields `read(batch)` for each batch in order, while the database works on the next few. */

@@ -28,31 +28,44 @@ function printReport({ added, updated, unchanged, pooled, skipped, refused, warn
   );
 }
 
-export default async function importFiles(config, paths, { set, map, ...choices }) {
-  const defaults = readCells(Object.entries(readPairs(set)));
-  const [problem] = [...defaults.refusals, ...defaults.warnings];
+function readDefaults(pairs) {
+  const { values, refusals, warnings } = readCells(Object.entries(readPairs(pairs)));
+  const [problem] = [...refusals, ...warnings];
   if (problem) throw new UserError(`--set ${problem}`);
-  if (['id', 'title', 'photoPaths'].some((field) => field in defaults.values))
+  if (['id', 'title', 'photoPaths'].some((field) => field in values))
     throw new UserError('--set cannot give an id, a title or photos: each row needs its own');
+  return values;
+}
 
+async function readFiles(paths, mapped) {
   const files = [];
-  for (const path of paths) files.push(await readRows(path, readPairs(map)));
+  for (const path of paths) files.push(await readRows(path, mapped));
   const unused = new Set(files.flatMap((file) => file.unused));
   if (unused.size > 0) console.log(printable(`Unused columns: ${[...unused].join(', ')}`));
+  return files.flatMap((file) => file.rows);
+}
 
+function withProgressBar(work) {
   const bar = new progress.SingleBar({
     format: 'Importing {bar} {percentage}%',
     clearOnComplete: true,
     linewrap: true,
   });
   bar.start(1, 0);
-  const report = await withDatabase(config, (db) =>
-    importRows(
-      { db, mediaStore: choices.dryRun ? NOWHERE : createDiskMediaStore(config.dataDir) },
-      files.flatMap((file) => file.rows),
-      { ...choices, defaults: defaults.values, onProgress: (share) => bar.update(share) },
-    ),
-  ).finally(() => bar.stop());
+  return work((share) => bar.update(share)).finally(() => bar.stop());
+}
+
+export default async function importFiles(config, paths, { set, map, ...choices }) {
+  const defaults = readDefaults(set);
+  const mapped = readPairs(map);
+  const mediaStore = choices.dryRun ? NOWHERE : createDiskMediaStore(config.dataDir);
+  // The files are read second, so that their memory does not add to that of making a new database.
+  const report = await withDatabase(config, async (db) => {
+    const rows = await readFiles(paths, mapped);
+    return withProgressBar((onProgress) =>
+      importRows({ db, mediaStore }, rows, { ...choices, defaults, onProgress }),
+    );
+  });
 
   printReport(report);
   if (choices.dryRun) console.log('This was a dry run: nothing was saved');

@@ -13,6 +13,7 @@ function openServerPool({ databaseUrl, role }) {
     application_name: role === 'server' ? SERVER_NAME : 'local-experiences command',
     connectionTimeoutMillis: 5000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   });
   // A dropped connection fails its query and is replaced; unheard, these events would end the process.
   const ignore = () => {};

@@ -31,14 +31,3 @@ export function createDiskMediaStore(dataDir) {
     },
   };
 }
-
-/** The stand-in for tests. */
-export function createMemoryMediaStore() {
-  const files = new Map();
-  return {
-    files,
-    has: (name) => files.has(name),
-    get: async (name) => files.get(name),
-    put: async (name, bytes) => void files.set(name, bytes),
-  };
-}

@@ -1,4 +1,5 @@
 import { dirname, resolve } from 'node:path';
+import { draining } from '../batches.js';
 import { UserError } from '../errors.js';
 import { columnFor, readCells } from './columns.js';
 import { monthFirstDay, twoWayDay } from './datesColumn.js';
@@ -40,7 +41,7 @@ function toRow(path, { where, cells, problem }, matched) {
 function toRows(path, { records }, matched) {
   const daysIn = ({ cells }) => `${cells[matched.dates]} ${cells[matched.repeats]}`;
   const monthFirst = records.map((record) => monthFirstDay(daysIn(record))).find(Boolean);
-  return records.map((record) => {
+  return Array.from(draining(records), (record) => {
     const row = toRow(path, record, matched);
     const doubted = monthFirst && twoWayDay(daysIn(record));
     if (doubted)
