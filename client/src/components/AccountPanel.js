@@ -22,7 +22,7 @@ export default function AccountPanel({ onSignIn }) {
   return (
     <View>
       <SectionTitle title="Account" />
-      <View className="gap-2 px-4">
+      <View className="gap-3 px-4">
         <Text className="font-regular text-sm text-muted">
           {profile
             ? `Signed in as ${profile.email}`

@@ -15,6 +15,7 @@ export default function Button({
   label,
   name = label,
   icon,
+  endIcon,
   variant = 'filled',
   isBusy,
   className = '',
@@ -31,6 +32,7 @@ export default function Button({
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}
       <Text className={`shrink font-medium text-sm ${text}`}>{label}</Text>
+      {endIcon && <Icon name={endIcon} size={16} tone={tone} />}
     </Pressable>
   );
 }
@@ -40,6 +42,7 @@ Button.propTypes = {
   name: PropTypes.string,
   isBusy: PropTypes.bool,
   icon: PropTypes.string,
+  endIcon: PropTypes.string,
   variant: PropTypes.string,
   className: PropTypes.string,
   onPress: PropTypes.func.isRequired,

@@ -17,11 +17,12 @@ const RECYCLING = Platform.select({
 });
 
 /** A saved item that is over, or not fetched yet, shows as a row. `onRefresh` returns a promise.
- * A new `resetKey` goes back to the top. */
+ * A new `resetKey` goes back to the top. While the cards `arePassing`, no new photo is fetched. */
 export default function CardList({
   testID,
   resetKey,
   cards,
+  arePassing,
   clock,
   header,
   empty,
@@ -49,13 +50,13 @@ export default function CardList({
         </View>
       ) : (
         <ExperienceCard
-          isPhotoDeferred={index >= photosWanted}
+          isPhotoDeferred={arePassing || index >= photosWanted}
           card={card}
           clock={clock}
           onOpen={onOpen}
         />
       ),
-    [clock, photosWanted, onOpen],
+    [clock, arePassing, photosWanted, onOpen],
   );
   return (
     <FlashList
@@ -81,6 +82,7 @@ CardList.propTypes = {
   testID: PropTypes.string,
   resetKey: PropTypes.string,
   cards: PropTypes.array.isRequired,
+  arePassing: PropTypes.bool,
   clock: clockShape.isRequired,
   header: PropTypes.node,
   empty: PropTypes.node,

@@ -8,7 +8,7 @@ import { cardShape } from '../utils/shapes';
 export default function CardMarks({ card }) {
   const { colour, icon } = CATEGORY_LOOKS[card.category];
   return (
-    <View className="flex-row gap-1.5">
+    <View className="flex-row items-center gap-1.5">
       <View
         className="flex-row items-center gap-1 rounded-md px-2 py-1"
         style={{ backgroundColor: colour }}

@@ -1,6 +1,7 @@
 import { CATEGORY_LABELS } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
 import { Pressable, View } from 'react-native';
+import CategoryDisc from './CategoryDisc';
 import Photo from './Photo';
 import PhotoCaption from './PhotoCaption';
 
@@ -15,7 +16,12 @@ export default function CategoryTiles({ tiles, onChoose }) {
           className="w-[48.5%] overflow-hidden rounded-[14px] active:opacity-80"
         >
           <Photo photo={photo} size="thumbUrl" category={category} ratio={3 / 2} />
-          <PhotoCaption title={CATEGORY_LABELS[category] ?? 'Hidden gems'} note={String(count)} />
+          <PhotoCaption
+            title={CATEGORY_LABELS[category] ?? 'Hidden gems'}
+            note={String(count)}
+            isSmall
+          />
+          {photo && <CategoryDisc category={category} className="absolute left-2 top-2" />}
         </Pressable>
       ))}
     </View>

@@ -31,7 +31,11 @@ export default function ExperienceCard({ card, clock, isPhotoDeferred, onOpen })
             ratio={16 / 9}
             isDeferred={isPhotoDeferred}
           />
-          <PhotoCaption title={card.title} note={formatDistance(card.distanceM)} />
+          <PhotoCaption
+            title={card.title}
+            note={formatDistance(card.distanceM)}
+            noteIcon="navigate"
+          />
           <View className="absolute left-2.5 top-2.5">
             <CardMarks card={card} />
           </View>

@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
+import { lookOf } from '../theme/categories';
 import { counted } from '../utils/cards';
 import { ANY_DATE, DATE_LABELS, LIST_LABELS, isOn, toggled } from '../utils/filters';
 import Button from './Button';
@@ -17,6 +18,8 @@ export default function FilterSheet({ isOpen, filters, results, today, onChange,
     <Pill
       key={label}
       label={withCount(label, count)}
+      icon={['category', 'hiddenGem'].includes(field) ? lookOf(value).icon : undefined}
+      isMuted={count === 0}
       isChosen={isOn(filters, field, value)}
       onPress={() => onChange(toggled(filters, field, value))}
     />

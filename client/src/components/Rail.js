@@ -1,7 +1,7 @@
 import { hasEnded } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
-import { useState } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
+import useScrollSteps from '../hooks/useScrollSteps';
 import { COLUMN_WIDTH } from '../theme/layout';
 import { clockShape } from '../utils/shapes';
 import Button from './Button';
@@ -10,9 +10,9 @@ import SectionTitle from './SectionTitle';
 
 const CARD_AND_GAP_WIDTH = 166;
 
-/** Cards out of view are drawn, and their photos fetched, only once the rail is scrolled. */
+/** Cards out of view are drawn once the rail is scrolled, and a photo is fetched as it comes near. */
 export default function Rail({ title, cards, clock, dateWindow, onOpen, onSeeAll }) {
-  const [isScrolled, setScrolled] = useState(false);
+  const { furthest, scrollProps } = useScrollSteps(CARD_AND_GAP_WIDTH);
   const inView = Math.ceil(
     Math.min(useWindowDimensions().width, COLUMN_WIDTH) / CARD_AND_GAP_WIDTH,
   );
@@ -26,16 +26,18 @@ export default function Rail({ title, cards, clock, dateWindow, onOpen, onSeeAll
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={100}
-        onScroll={() => setScrolled(true)}
+        {...scrollProps}
         contentContainerClassName="gap-2.5 px-4"
+        // At its full width from the start, so that the first fling does not stop short.
+        contentContainerStyle={{ minWidth: current.length * CARD_AND_GAP_WIDTH }}
       >
-        {current.slice(0, isScrolled ? undefined : inView).map((card) => (
+        {current.slice(0, furthest > 0 ? undefined : inView).map((card, index) => (
           <RailCard
             key={card.id}
             card={card}
             clock={clock}
             dateWindow={dateWindow}
+            isPhotoDeferred={index >= furthest + inView}
             onOpen={onOpen}
           />
         ))}

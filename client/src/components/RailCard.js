@@ -6,6 +6,7 @@ import {
   toTimetable,
 } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { openCardMenu } from '../stores/cardMenuStore';
 import { cardShape, clockShape } from '../utils/shapes';
@@ -16,7 +17,7 @@ import SampleMark from './SampleMark';
 import ThumbsCount from './ThumbsCount';
 
 /** With a `dateWindow`, only a date inside it is shown. */
-export default function RailCard({ card, clock, dateWindow, onOpen }) {
+function RailCard({ card, clock, dateWindow, isPhotoDeferred, onOpen }) {
   const from = Math.max(clock.now, dateWindow?.from ?? 0);
   const next = nextDate(toTimetable(card), from);
   const date = next && next.start < (dateWindow?.to ?? Infinity) ? next : null;
@@ -29,7 +30,13 @@ export default function RailCard({ card, clock, dateWindow, onOpen }) {
       className="w-[156px] active:opacity-80"
     >
       <View className="overflow-hidden rounded-[14px]">
-        <Photo photo={card.photo} size="thumbUrl" category={card.category} ratio={3 / 2} />
+        <Photo
+          photo={card.photo}
+          size="thumbUrl"
+          category={card.category}
+          ratio={3 / 2}
+          isDeferred={isPhotoDeferred}
+        />
         {date && (
           <DateBadge
             instant={Math.max(date.start, from)}
@@ -59,5 +66,8 @@ RailCard.propTypes = {
   card: cardShape.isRequired,
   clock: clockShape.isRequired,
   dateWindow: PropTypes.object,
+  isPhotoDeferred: PropTypes.bool,
   onOpen: PropTypes.func.isRequired,
 };
+
+export default memo(RailCard);

@@ -2,6 +2,8 @@ import { Text } from 'react-native';
 
 export default function SampleMark() {
   return (
-    <Text className="rounded-md bg-black/60 px-2 py-1 font-medium text-xs text-white">Sample</Text>
+    <Text className="rounded-md bg-black/60 px-1.5 py-0.5 font-medium text-[11px] text-white">
+      Sample
+    </Text>
   );
 }

@@ -16,9 +16,9 @@ export default function SwitchRow({ label, hint, isOn, onChange }) {
         {hint && <Text className="font-regular text-[13px] text-muted">{hint}</Text>}
       </View>
       <View
-        className={`h-8 w-[52px] justify-center rounded-full px-1 ${isOn ? 'items-end bg-accent' : 'items-start bg-muted'}`}
+        className={`h-8 w-[52px] justify-center rounded-full border-2 ${isOn ? 'items-end border-accent bg-accent px-0.5' : 'items-start border-muted px-1.5'}`}
       >
-        <View className="h-6 w-6 rounded-full bg-page" />
+        <View className={`rounded-full ${isOn ? 'h-6 w-6 bg-page' : 'h-4 w-4 bg-muted'}`} />
       </View>
     </Control>
   );

@@ -62,6 +62,7 @@ function usePages(path, call, query, now, options) {
     firstPage,
     items,
     isOffline,
+    fetchedAt: offlinePage ? undefined : result.dataUpdatedAt,
     isOutdated: isPlaceholderData && !needsCache,
     hasFailed: !firstPage && (isOffline || result.isError),
     refresh: result.refetch,

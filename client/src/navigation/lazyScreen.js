@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Pending from '../components/Pending';
 import TitleBar from '../components/TitleBar';
 import useGoBack from '../hooks/useGoBack';
+import { restartOnLatestPage } from '../services/cachedPage';
 
 /** A screen whose code is fetched when it is first opened, and can be tried again after failing offline. */
 export default function lazyScreen(load) {
@@ -21,10 +22,11 @@ export default function lazyScreen(load) {
       retry: false,
     });
     if (Screen) return <Screen {...props} />;
+    const handleRetry = async () => (await refetch()).isError && restartOnLatestPage();
     return (
       <View className="flex-1 bg-page">
         <TitleBar title={isError ? 'Offline' : 'Opening…'} onBack={handleBack} />
-        <Pending hasFailed={isError} onRetry={refetch} />
+        <Pending hasFailed={isError} onRetry={handleRetry} />
       </View>
     );
   };

@@ -77,7 +77,7 @@ export default function FeedScreen({ navigation }) {
       <SectionTitle title="Nearest first">
         <Button
           variant="plain"
-          icon="chevron-down"
+          endIcon="chevron-down"
           label={radiusKm ? `Within ${radiusKm} km` : 'Anywhere'}
           onPress={() => setChoosingRadius(true)}
         />
@@ -97,7 +97,7 @@ export default function FeedScreen({ navigation }) {
   return (
     <View className="flex-1 bg-page">
       <LocationHeader location={location} onPress={handleChooseTown} />
-      {feed.isOffline && <OfflineBanner />}
+      {feed.isOffline && <OfflineBanner fetchedAt={feed.fetchedAt} />}
       <FeedPills
         choice={{ category, tag }}
         hiddenCategories={hiddenCategories}

@@ -18,9 +18,12 @@ import useClock from '../hooks/useClock';
 import { useSearch, useTiles } from '../hooks/useDiscovery';
 import useOpenDetail from '../hooks/useOpenDetail';
 import useSearchQuery from '../hooks/useSearchQuery';
+import useSettled from '../hooks/useSettled';
 import { usePlaceStore } from '../stores/placeStore';
 import { useSearchStore } from '../stores/searchStore';
 import { activeOptions, describeSuggestion } from '../utils/filters';
+
+const TYPING_PAUSE_MS = 400;
 
 export default function SearchScreen({ navigation }) {
   const { location, chooseTown } = usePlaceStore();
@@ -31,6 +34,7 @@ export default function SearchScreen({ navigation }) {
   const query = useSearchQuery();
   const { q } = query;
   const isIdle = q === '' && activeOptions(filters).length === 0;
+  const isTyping = useSettled(q, TYPING_PAUSE_MS) !== q;
   const clock = useClock();
   const search = useSearch(query, clock.now, !isIdle);
   const tiles = useTiles(
@@ -142,6 +146,7 @@ export default function SearchScreen({ navigation }) {
           testID={search.isOutdated ? undefined : `results for ${q}`}
           resetKey={search.items[0]?.id}
           cards={isSimilarShown ? similar : search.items}
+          arePassing={isTyping || search.isOutdated}
           clock={clock}
           header={header}
           empty={empty}

@@ -1,2 +1,3 @@
-/** An installed app has no page to renew. */
+// An installed app has no page to renew.
 export function renewCachedPage() {}
+export function restartOnLatestPage() {}

@@ -1,3 +1,5 @@
+import colours from './colours.json';
+
 export const CATEGORY_LOOKS = {
   family: { colour: '#0369a1', icon: 'happy' },
   market: { colour: '#a16207', icon: 'basket' },
@@ -7,3 +9,8 @@ export const CATEGORY_LOOKS = {
   culture: { colour: '#be185d', icon: 'color-palette' },
   nightlife: { colour: '#3730a3', icon: 'moon' },
 };
+
+const HIDDEN_GEMS_LOOK = { colour: colours.fixed.brand, icon: 'diamond' };
+
+/** Hidden gems stand among the categories without being one. */
+export const lookOf = (category) => CATEGORY_LOOKS[category] ?? HIDDEN_GEMS_LOOK;

@@ -44,6 +44,10 @@ export function formatDay(day, now) {
   return `${parts.day} ${parts.month}${isFar ? ` ${parts.year}` : ''}`;
 }
 
+/** "08:40" for an instant today, else its day. */
+export const formatMoment = (instant, now, options) =>
+  dayOf(instant) === dayOf(now) ? timeAt(instant, options) : formatDay(dayOf(instant), now);
+
 const formatWeekdayAndDay = (day, now) => `${shortWeekday(day)} ${formatDay(day, now)}`;
 
 /** "09:00–14:00", "All day" or "Until 4 Jul", for a `{start, end}` date. */

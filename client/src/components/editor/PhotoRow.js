@@ -9,7 +9,7 @@ export default function PhotoRow({ photo, number, isRefused, onMoveUp, onRemove 
   const sending =
     progress === undefined ? 'Sent when you save' : `Sending, ${Math.round(progress * 100)}%`;
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="mb-1.5 flex-row items-center gap-3">
       <View className="w-[84px] overflow-hidden rounded-[10px]">
         <Photo
           photo={photo.fileKey ? uri && { thumbUrl: uri } : photo}

@@ -1,19 +1,24 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import { CATEGORY_LOOKS } from '../../theme/categories';
-import Icon from '../Icon';
-
-const DISC = 'items-center justify-center rounded-full border-2 border-white';
+import CategoryDisc from '../CategoryDisc';
 
 export const markerLabel = (marker) => marker.title ?? `${marker.count} places`;
 export const markerKey = (marker) => marker.id ?? `${marker.bbox} ${marker.count}`;
 
 /** A pin in its category's colour, a cluster with its count, or with no `marker` the active location. */
 export default function MarkerFace({ marker }) {
-  if (!marker) return <View className="h-5 w-5 rounded-full border-[3px] border-white bg-here" />;
+  if (!marker) {
+    // The halo is wider than a cluster, so it still shows from under one.
+    return (
+      <View className="h-16 w-16 shrink-0 items-center justify-center">
+        <View className="absolute inset-0 rounded-full bg-here opacity-25" />
+        <View className="h-5 w-5 rounded-full border-[3px] border-white bg-here" />
+      </View>
+    );
+  }
   if (marker.count) {
     return (
-      <View className={`h-11 min-w-11 bg-brand px-1 ${DISC}`}>
+      <View className="h-11 min-w-11 items-center justify-center rounded-full border-2 border-white bg-brand px-1">
         <Text
           allowFontScaling={false}
           selectable={false}
@@ -24,12 +29,7 @@ export default function MarkerFace({ marker }) {
       </View>
     );
   }
-  const { colour, icon } = CATEGORY_LOOKS[marker.category];
-  return (
-    <View className={`h-9 w-9 ${DISC}`} style={{ backgroundColor: colour }}>
-      <Icon name={icon} size={16} tone="white" />
-    </View>
-  );
+  return <CategoryDisc category={marker.category} />;
 }
 
 MarkerFace.propTypes = { marker: PropTypes.object };
