@@ -2,7 +2,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import CrashScreen from './src/components/CrashScreen';
+import CrashScreen from './src/components/ui/CrashScreen';
 import AppNavigator from './src/navigation/AppNavigator';
 import { reportCrash } from './src/services/crashReports';
 import { persistOptions, queryClient } from './src/services/queryCache';

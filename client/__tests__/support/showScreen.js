@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { configure, render } from '@testing-library/react-native';
-import CardMenu from '../../src/components/CardMenu';
+import CardMenu from '../../src/components/cards/CardMenu';
 import { queryClient } from '../../src/services/queryCache';
 import { becomeGuest } from '../../src/stores/libraryStore';
 import { usePlaceStore } from '../../src/stores/placeStore';

@@ -1,8 +1,8 @@
 import { useRoute } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
-import Pending from '../components/Pending';
-import TitleBar from '../components/TitleBar';
+import Pending from '../components/ui/Pending';
+import TitleBar from '../components/ui/TitleBar';
 import useGoBack from '../hooks/useGoBack';
 import { restartOnLatestPage } from '../services/cachedPage';
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import Button from '../components/Button';
-import CardRow from '../components/CardRow';
-import EmptyState from '../components/EmptyState';
-import PlainList from '../components/PlainList';
-import TitleBar from '../components/TitleBar';
+import Button from '../components/ui/Button';
+import CardRow from '../components/cards/CardRow';
+import EmptyState from '../components/ui/EmptyState';
+import PlainList from '../components/ui/PlainList';
+import TitleBar from '../components/ui/TitleBar';
 import useClock from '../hooks/useClock';
 import useGoBack from '../hooks/useGoBack';
 import useKeptCards from '../hooks/useKeptCards';

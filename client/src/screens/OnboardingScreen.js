@@ -1,8 +1,8 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 import PropTypes from 'prop-types';
 import { ScrollView, Text, View } from 'react-native';
-import Button from '../components/Button';
-import Icon from '../components/Icon';
+import Button from '../components/ui/Button';
+import Icon from '../components/ui/Icon';
 import useLocate from '../hooks/useLocate';
 import usePalette from '../theme/usePalette';
 

@@ -1,12 +1,12 @@
 import { CATEGORY_LABELS, THEMES } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
 import { ScrollView, Text, View } from 'react-native';
-import AccountPanel from '../components/AccountPanel';
-import MenuRow from '../components/MenuRow';
-import Pill from '../components/Pill';
-import PillGroup from '../components/PillGroup';
-import SwitchRow from '../components/SwitchRow';
-import TitleBar from '../components/TitleBar';
+import AccountPanel from '../components/member/AccountPanel';
+import MenuRow from '../components/ui/MenuRow';
+import Pill from '../components/ui/Pill';
+import PillGroup from '../components/ui/PillGroup';
+import SwitchRow from '../components/ui/SwitchRow';
+import TitleBar from '../components/ui/TitleBar';
 import { useProfile, useSyncOnFocus } from '../hooks/useAccount';
 import { changeLibrary, setMark, useLibrary } from '../stores/libraryStore';
 import { useSettingsStore } from '../stores/settingsStore';

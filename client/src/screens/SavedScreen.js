@@ -1,11 +1,11 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { View } from 'react-native';
-import CollectionList from '../components/CollectionList';
-import HeartList from '../components/HeartList';
-import Pill from '../components/Pill';
-import PillRow from '../components/PillRow';
-import TitleBar from '../components/TitleBar';
+import CollectionList from '../components/member/CollectionList';
+import HeartList from '../components/member/HeartList';
+import Pill from '../components/ui/Pill';
+import PillRow from '../components/ui/PillRow';
+import TitleBar from '../components/ui/TitleBar';
 import { useSyncOnFocus } from '../hooks/useAccount';
 import useClock from '../hooks/useClock';
 import useOpenDetail from '../hooks/useOpenDetail';

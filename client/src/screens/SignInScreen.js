@@ -1,9 +1,9 @@
 import { MEMBER_LIMITS } from '@local-experiences/domain';
 import { useState } from 'react';
-import Button from '../components/Button';
-import Field from '../components/Field';
-import FormPage from '../components/FormPage';
-import TextField from '../components/TextField';
+import Button from '../components/ui/Button';
+import Field from '../components/ui/Field';
+import FormPage from '../components/ui/FormPage';
+import TextField from '../components/ui/TextField';
 import { useSignIn } from '../hooks/useAccount';
 import useGoBack from '../hooks/useGoBack';
 

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import Field from '../Field';
-import Pill from '../Pill';
+import Field from '../ui/Field';
+import Pill from '../ui/Pill';
 
 /** Pills for `{value: label}`. `chosen` is one value, or a list when several may be on. */
 export default function ChoiceField({ label, options, chosen, error, hint, onChange }) {

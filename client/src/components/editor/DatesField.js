@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import DayField from '../DayField';
-import Field from '../Field';
+import DayField from '../ui/DayField';
+import Field from '../ui/Field';
 import RowsField from './RowsField';
 import TimeField from './TimeField';
 

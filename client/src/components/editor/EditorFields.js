@@ -10,9 +10,9 @@ import {
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { View } from 'react-native';
-import Button from '../Button';
-import SwitchRow from '../SwitchRow';
-import TextField from '../TextField';
+import Button from '../ui/Button';
+import SwitchRow from '../ui/SwitchRow';
+import TextField from '../ui/TextField';
 import ChoiceField from './ChoiceField';
 import DatesField from './DatesField';
 import HoursField from './HoursField';

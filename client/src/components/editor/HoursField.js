@@ -2,9 +2,9 @@ import { WEEKDAYS_FROM_MONDAY, WEEKDAY_NAMES } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
 import { Pressable, Text, View } from 'react-native';
 import { changedAt, withoutAt } from '../../utils/lists';
-import Field from '../Field';
-import Icon from '../Icon';
-import IconButton from '../IconButton';
+import Field from '../ui/Field';
+import Icon from '../ui/Icon';
+import IconButton from '../ui/IconButton';
 import TimeSpanField from './TimeSpanField';
 
 const USUAL_TIMES = { opens: '09:00', closes: '17:00' };

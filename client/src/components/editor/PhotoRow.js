@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
 import useLocalPhoto from '../../hooks/useLocalPhoto';
-import IconButton from '../IconButton';
-import Photo from '../Photo';
+import IconButton from '../ui/IconButton';
+import Photo from '../cards/Photo';
 
 export default function PhotoRow({ photo, number, isRefused, onMoveUp, onRemove }) {
   const { uri, progress } = useLocalPhoto(photo.fileKey);

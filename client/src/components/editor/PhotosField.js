@@ -1,8 +1,8 @@
 import { EXPERIENCE_LIMITS } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
 import { moved, withoutAt } from '../../utils/lists';
-import Button from '../Button';
-import Field from '../Field';
+import Button from '../ui/Button';
+import Field from '../ui/Field';
 import PhotoRow from './PhotoRow';
 
 export default function PhotosField({ form, error, onAdd, onChange }) {

@@ -2,9 +2,9 @@ import { closestTown, formatDistance } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { Text, View, useWindowDimensions } from 'react-native';
-import Button from '../Button';
-import Icon from '../Icon';
-import Sheet from '../Sheet';
+import Button from '../ui/Button';
+import Icon from '../ui/Icon';
+import Sheet from '../ui/Sheet';
 import MapCanvas from '../map/MapCanvas';
 
 /** The pin stays in the middle, and the map moves under it. */

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { usePlaceStore } from '../../stores/placeStore';
 import { ZOOMS } from '../../utils/mapCamera';
-import Button from '../Button';
-import TextField from '../TextField';
+import Button from '../ui/Button';
+import TextField from '../ui/TextField';
 import ChoiceField from './ChoiceField';
 import PinPicker from './PinPicker';
 

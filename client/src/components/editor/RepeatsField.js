@@ -6,10 +6,10 @@ import {
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { withoutAt } from '../../utils/lists';
-import DayField from '../DayField';
-import Field from '../Field';
-import IconButton from '../IconButton';
-import Pill from '../Pill';
+import DayField from '../ui/DayField';
+import Field from '../ui/Field';
+import IconButton from '../ui/IconButton';
+import Pill from '../ui/Pill';
 import ChoiceField from './ChoiceField';
 import RowsField from './RowsField';
 import TimeSpanField from './TimeSpanField';

@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { changedAt, withoutAt } from '../../utils/lists';
-import Button from '../Button';
-import Field from '../Field';
+import Button from '../ui/Button';
+import Field from '../ui/Field';
 
 /** A list of boxed rows that can be added to and removed from. `renderRow(row, name, onChange)`. */
 export default function RowsField({ label, noun, rows, newRow, error, renderRow, onChange }) {

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { tidyTime } from '../../utils/editorForm';
-import TextField from '../TextField';
+import TextField from '../ui/TextField';
 
 export default function TimeField({ name, time, onChange }) {
   return (

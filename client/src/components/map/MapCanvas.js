@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { movedCamera } from '../../utils/mapCamera';
-import IconButton from '../IconButton';
+import IconButton from '../ui/IconButton';
 import Surface from './Surface';
 
 const NO_MARKERS = [];

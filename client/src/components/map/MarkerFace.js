@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { Text, View } from 'react-native';
-import CategoryDisc from '../CategoryDisc';
+import CategoryDisc from '../cards/CategoryDisc';
 
 export const markerLabel = (marker) => marker.title ?? `${marker.count} places`;
 export const markerKey = (marker) => marker.id ?? `${marker.bbox} ${marker.count}`;

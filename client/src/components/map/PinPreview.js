@@ -2,9 +2,9 @@ import PropTypes from 'prop-types';
 import { useExperience } from '../../hooks/useDiscovery';
 import { measuredFrom } from '../../utils/cards';
 import { clockShape } from '../../utils/shapes';
-import EmptyState from '../EmptyState';
-import ExperienceCard from '../ExperienceCard';
-import Pending from '../Pending';
+import EmptyState from '../ui/EmptyState';
+import ExperienceCard from '../cards/ExperienceCard';
+import Pending from '../ui/Pending';
 
 export default function PinPreview({ id, location, clock, onOpen }) {
   const { experience, isGone, hasFailed, refresh } = useExperience(id);

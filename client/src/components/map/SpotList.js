@@ -4,9 +4,9 @@ import { useMemo } from 'react';
 import { useSearch } from '../../hooks/useDiscovery';
 import { measuredFrom } from '../../utils/cards';
 import { clockShape } from '../../utils/shapes';
-import Button from '../Button';
-import CardRow from '../CardRow';
-import Pending from '../Pending';
+import Button from '../ui/Button';
+import CardRow from '../cards/CardRow';
+import Pending from '../ui/Pending';
 
 /** The items of a cluster that no zoom would part, found by searching around its middle. */
 export default function SpotList({ bbox, query, location, clock, onOpen }) {
