@@ -7,7 +7,10 @@ import Photo from './Photo';
 export default function ItemRow({ title, note, photo, category, onPress, children }) {
   const Box = onPress ? Control : View;
   return (
-    <View testID="row" className="flex-row items-center border-b border-line bg-page pl-4 pr-1">
+    <View
+      testID="row"
+      className={`flex-row items-center border-b border-line bg-page pl-4 ${children ? 'pr-1' : 'pr-4'}`}
+    >
       <Box
         role={onPress && 'link'}
         onPress={onPress}

@@ -7,12 +7,12 @@ export default function Field({ label, error, hint, className = '', children }) 
     <View className={`gap-1 ${className}`}>
       {label && <Text className="font-medium text-[13px] uppercase text-muted">{label}</Text>}
       {children}
-      {hint && <Text className="font-regular text-xs text-muted">{hint}</Text>}
       {error && (
         <Text role="alert" className="font-medium text-[13px] text-danger">
           {error}
         </Text>
       )}
+      {hint && <Text className="font-regular text-xs text-muted">{hint}</Text>}
     </View>
   );
 }
