@@ -78,6 +78,7 @@ export default function DetailScreen({ route }) {
           <StatusRow
             card={experience}
             clock={clock}
+            withoutHours="Hours not listed"
             price={experience.budget === 'free' && hasDetails ? '' : `Budget: ${budget}`}
           />
           <DetailActions card={experience} />

@@ -141,7 +141,7 @@ function readCell(column, cell) {
   return result;
 }
 
-// Rows repeat their hours and tags. Sharing those values saves a large file a third of its memory.
+// Rows repeat their hours and tags. Each is read once, and its value shared, to save time and memory.
 const CELL_READERS = Object.fromEntries(
   COLUMN_NAMES.map((column) => [
     column,
