@@ -16,9 +16,10 @@ export default function PhotoCaption({ title, note, noteIcon, isSmall }) {
         >
           {title}
         </Text>
-        <Text className="font-medium text-[13px] leading-6 text-white">
-          {noteIcon && <Icon name={noteIcon} size={12} tone="white" />} {note}
-        </Text>
+        <View className="flex-row items-center gap-1">
+          {noteIcon && <Icon name={noteIcon} size={12} tone="white" />}
+          <Text className="font-medium text-[13px] leading-6 text-white">{note}</Text>
+        </View>
       </View>
     </LinearGradient>
   );
