@@ -1,5 +1,5 @@
 import { MINUTE_MS, differsFromSast } from '@local-experiences/domain';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 const read = () => ({ now: Date.now(), markZone: differsFromSast(new Date().getTimezoneOffset()) });
 
@@ -7,7 +7,9 @@ const read = () => ({ now: Date.now(), markZone: differsFromSast(new Date().getT
 export default function useClock() {
   const [clock, setClock] = useState(read);
   useEffect(() => {
-    const timer = setTimeout(() => setClock(read()), MINUTE_MS - (clock.now % MINUTE_MS));
+    // Every card redraws, which in one piece would stall scrolling.
+    const renew = () => startTransition(() => setClock(read()));
+    const timer = setTimeout(renew, MINUTE_MS - (clock.now % MINUTE_MS));
     return () => clearTimeout(timer);
   }, [clock]);
   return clock;

@@ -25,7 +25,8 @@ export default function FeedScreen({ navigation }) {
   const { lat, lng } = location;
   const hiddenCategories = useLibrary((library) => library.hiddenCategories);
   const [choice, setChoice] = useState({});
-  const { category = null, tag } = hiddenCategories.includes(choice.category) ? {} : choice;
+  const shownChoice = hiddenCategories.includes(choice.category) ? {} : choice;
+  const { category = null, tag } = shownChoice;
   const [isChoosingRadius, setChoosingRadius] = useState(false);
   const query = useMemo(
     () => ({ lat, lng, radiusKm, category: category && [category], tag: tag ? [tag] : undefined }),
@@ -98,11 +99,7 @@ export default function FeedScreen({ navigation }) {
     <View className="flex-1 bg-page">
       <LocationHeader location={location} onPress={handleChooseTown} />
       {feed.isOffline && <OfflineBanner fetchedAt={feed.fetchedAt} />}
-      <FeedPills
-        choice={{ category, tag }}
-        hiddenCategories={hiddenCategories}
-        onChange={setChoice}
-      />
+      <FeedPills choice={shownChoice} hiddenCategories={hiddenCategories} onChange={setChoice} />
       <CardList
         resetKey={`${lat} ${lng} ${category} ${tag}`}
         cards={feed.items}

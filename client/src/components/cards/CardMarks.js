@@ -1,11 +1,12 @@
 import { CATEGORY_LABELS } from '@local-experiences/domain';
+import { memo } from 'react';
 import { Text, View } from 'react-native';
 import Icon from '../ui/Icon';
 import SampleMark from './SampleMark';
 import { CATEGORY_LOOKS } from '../../theme/categories';
 import { cardShape } from '../../utils/shapes';
 
-export default function CardMarks({ card }) {
+function CardMarks({ card }) {
   const { colour, icon } = CATEGORY_LOOKS[card.category];
   return (
     <View className="flex-row items-center gap-1.5">
@@ -22,3 +23,5 @@ export default function CardMarks({ card }) {
 }
 
 CardMarks.propTypes = { card: cardShape.isRequired };
+
+export default memo(CardMarks);

@@ -1,10 +1,11 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import useMark from '../../hooks/useMark';
 import { cardShape } from '../../utils/shapes';
 import IconButton from '../ui/IconButton';
 
 /** Reads its own heart, so that a tap redraws nothing else. */
-export default function HeartButton({ card, className = '' }) {
+function HeartButton({ card, className = '' }) {
   const { isOn: isSaved, toggle } = useMark('saves', card);
   return (
     <IconButton
@@ -18,3 +19,5 @@ export default function HeartButton({ card, className = '' }) {
 }
 
 HeartButton.propTypes = { card: cardShape.isRequired, className: PropTypes.string };
+
+export default memo(HeartButton);

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { lookOf } from '../../theme/categories';
@@ -10,7 +10,7 @@ import PhotoImage from './PhotoImage';
 const ONE_SIZE_DOWN = { fullUrl: 'cardUrl', cardUrl: 'thumbUrl', thumbUrl: 'thumbUrl' };
 
 /** `size` names the photo's URL to use, which is not fetched while `isDeferred`. With no photo, a panel in the category's colour. */
-export default function Photo({ photo, size, category, ratio, iconSize = 44, isDeferred }) {
+function Photo({ photo, size, category, ratio, iconSize = 44, isDeferred }) {
   const look = lookOf(category);
   const isSavingData = useSettingsStore((state) => state.isSavingData);
   const url = photo && mediaUrl(photo[isSavingData ? ONE_SIZE_DOWN[size] : size]);
@@ -44,3 +44,5 @@ Photo.propTypes = {
   iconSize: PropTypes.number,
   ratio: PropTypes.number.isRequired,
 };
+
+export default memo(Photo);

@@ -1,12 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { Text, View } from 'react-native';
 import Icon from '../ui/Icon';
 
 const SHADE = ['transparent', 'rgba(0,0,0,0.6)', 'rgba(0,0,0,0.85)'];
 const ALONG_BOTTOM = { position: 'absolute', left: 0, right: 0, bottom: 0 };
 
-export default function PhotoCaption({ title, note, noteIcon, isSmall }) {
+function PhotoCaption({ title, note, noteIcon, isSmall }) {
   return (
     <LinearGradient colors={SHADE} style={ALONG_BOTTOM}>
       <View className="flex-row items-end justify-between gap-2 px-3 pb-2.5 pt-8">
@@ -31,3 +32,5 @@ PhotoCaption.propTypes = {
   noteIcon: PropTypes.string,
   isSmall: PropTypes.bool,
 };
+
+export default memo(PhotoCaption);

@@ -6,12 +6,13 @@ import {
   TAG_LABELS,
 } from '@local-experiences/domain';
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { CATEGORY_LOOKS } from '../../theme/categories';
 import Pill from '../ui/Pill';
 import PillRow from '../ui/PillRow';
 
 /** The categories, the occasions, and a chosen category's tags. `choice` is `{category, tag}`, each one value or null. */
-export default function FeedPills({ choice, hiddenCategories, onChange }) {
+function FeedPills({ choice, hiddenCategories, onChange }) {
   const tagPill = (tag) => (
     <Pill
       key={tag}
@@ -47,3 +48,5 @@ FeedPills.propTypes = {
   hiddenCategories: PropTypes.array.isRequired,
   onChange: PropTypes.func.isRequired,
 };
+
+export default memo(FeedPills);
