@@ -3,12 +3,12 @@ const ES_MODULES =
 
 module.exports = {
   testTimeout: 120_000,
-  globalSetup: '<rootDir>/__tests__/support/startServer.js',
-  globalTeardown: '<rootDir>/__tests__/support/stopServer.js',
+  globalSetup: '<rootDir>/__tests__/support/importFixture.mjs',
+  globalTeardown: '<rootDir>/__tests__/support/removeFixture.mjs',
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    testEnvironment: '<rootDir>/__tests__/support/environment.js',
+    testEnvironment: '<rootDir>/__tests__/support/environment.mjs',
     testMatch: ['<rootDir>/__tests__/*.test.js'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/nativeModules.js'],

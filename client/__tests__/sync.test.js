@@ -36,14 +36,16 @@ test('a heart that phone A removes stays removed when phone B, long offline, rec
 
 test('a thumbs-up whose reply is lost, and is retried, counts once', async () => {
   const phone = await signedInPhone(await newMember());
-  const replies = [];
-  phone.network = async (request, deliver) => (
-    replies.push(await (await deliver()).json()),
-    noSignal()
-  );
+  const { thumbsCount: before } = await callServer('GET', `/experiences/${MILL}`, phone.token());
+  const counts = [];
+  phone.network = async (request, deliver) => {
+    const response = await deliver();
+    counts.push((await response.json()).thumbsCount);
+    return noSignal();
+  };
   phone.app.setMark('thumbs', MILL, true);
   expect([await phone.app.sendQueue(), await phone.app.sendQueue()]).toEqual([false, false]);
-  expect(replies).toEqual([{ thumbsCount: expect.any(Number) }, replies[0]]);
+  expect(counts).toEqual([before + 1, before + 1]);
 });
 
 test('a refused change is undone with a message, and those after it still go', async () => {
