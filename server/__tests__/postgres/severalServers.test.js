@@ -24,13 +24,18 @@ async function readIndex(call) {
   return summarise(items);
 }
 
+async function signUpCurator() {
+  const member = await signUpAt(servers[0].url);
+  await runCommand(settings, 'curator', 'grant', member.email);
+  return member;
+}
+
 beforeAll(async () => {
   postgres = await startPostgres();
   settings = await newStorage(postgres.url);
   // Started together, both find the database unmigrated.
   servers = await Promise.all([1, 2].map(() => startServerProcess(settings)));
-  curator = await signUpAt(servers[0].url);
-  await runCommand(settings, 'curator', 'grant', curator.email);
+  curator = await signUpCurator();
   callers = servers.map(({ url }) => callerAt(url, curator.token));
 });
 afterAll(async () => {
@@ -55,30 +60,26 @@ test('both indexes end equal to the database, through concurrent writes and its 
   const { id: earlier } = await curate(curator);
   const statuses = new Set();
   let isWriting = true;
-  async function write(number) {
-    const { token, email } = await signUpAt(servers[0].url);
-    await runCommand(settings, 'curator', 'grant', email);
-    return (async () => {
-      for (let round = number; isWriting; round++) {
-        const call = callerAt(servers[round % 2].url, token);
-        const id = randomUUID();
-        const path = `/curator/experiences/${id}`;
-        const steps = [
-          ['put', path, MARKET],
-          ['post', `${path}/publish`],
-          ['put', `/me/thumbs/${id}`],
-          [round % 3 ? 'put' : 'delete', `/me/thumbs/${earlier}`],
-        ];
-        if (round % 4 === 0) steps.push(['post', `${path}/archive`]);
-        for (const step of steps) {
-          const { status } = await call(...step);
-          statuses.add(status);
-          if (status !== 200) break;
-        }
+  async function write({ token }, number) {
+    for (let round = number; isWriting; round++) {
+      const call = callerAt(servers[round % 2].url, token);
+      const id = randomUUID();
+      const path = `/curator/experiences/${id}`;
+      const steps = [
+        ['put', path, MARKET],
+        ['post', `${path}/publish`],
+        ['put', `/me/thumbs/${id}`],
+        [round % 3 ? 'put' : 'delete', `/me/thumbs/${earlier}`],
+      ];
+      if (round % 4 === 0) steps.push(['post', `${path}/archive`]);
+      for (const step of steps) {
+        const { status } = await call(...step);
+        statuses.add(status);
+        if (status !== 200) break;
       }
-    })();
+    }
   }
-  const writers = [0, 1, 2, 3].map(write);
+  const writers = (await Promise.all(Array.from({ length: 4 }, signUpCurator))).map(write);
   await eventually(async () => (await readIndex(callers[1])).length > 50, true);
 
   await postgres.stop();
