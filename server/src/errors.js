@@ -34,4 +34,6 @@ export const isDiskFull = ({ code, name, errno }) =>
 /** Whether an error means that the database cannot be reached just now. */
 export const isOutage = (error) =>
   /^(ECONN|ETIMEDOUT|EPIPE|EHOST|ENET|ENOTFOUND|EAI_|08|57P|53300)/.test(error.code) ||
-  /^(Connection terminated|timeout exceeded|Client has encountered)/.test(error.message);
+  /^(Connection terminated|timeout exceeded|Client (has encountered|was closed))/.test(
+    error.message,
+  );

@@ -1,24 +1,11 @@
 import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely';
-import pg from 'pg';
 import { UserError, isOutage } from '../errors.js';
 import * as dataModel from './migrations/001-data-model.js';
 import * as accounts from './migrations/002-accounts.js';
+import { dropStalledConnections, openServerPool } from './serverPool.js';
 
 const MIGRATIONS = { '001-data-model': dataModel, '002-accounts': accounts };
 const SERVER_NAME = 'local-experiences server';
-
-function openServerPool({ databaseUrl, role }) {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    application_name: role === 'server' ? SERVER_NAME : 'local-experiences command',
-    connectionTimeoutMillis: 5000,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
-  });
-  // A dropped connection fails its query and is replaced; unheard, these events would end the process.
-  const ignore = () => {};
-  return pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-}
 
 async function migrate(db) {
   const provider = { getMigrations: async () => MIGRATIONS };
@@ -44,7 +31,7 @@ async function refuseWhileServed(db) {
  */
 export async function openDatabase({ databaseUrl, dataDir, role = 'command' }) {
   const pool = databaseUrl
-    ? openServerPool({ databaseUrl, role })
+    ? openServerPool(databaseUrl, role === 'server' ? SERVER_NAME : 'local-experiences command')
     : await (await import('./embeddedPool.js')).openEmbeddedPool(dataDir, role);
   const db = new Kysely({
     dialect: new PostgresDialect({ pool }),
@@ -53,6 +40,8 @@ export async function openDatabase({ databaseUrl, dataDir, role = 'command' }) {
   try {
     await migrate(db);
     if (role === 'alone') await refuseWhileServed(db);
+    // Only now, since a migration may take long.
+    if (databaseUrl && role === 'server') dropStalledConnections(pool);
     return db;
   } catch (error) {
     await db.destroy();
