@@ -20,8 +20,11 @@ export function parseDegrees(text) {
 /** "R 1 250,50" in cents. */
 export function parseRand(text) {
   if (/^free$/i.test(text)) return 0;
-  // With both marks, as in 1,250.50, the first can only group thousands.
-  const plain = text.replace(/^(R|ZAR)|\s/gi, '').replace(/[.,](?=\d{3}[.,]\d\d$)/, '');
+  const plain = text
+    .trim()
+    .replace(/^(R|ZAR)\s*|[^\S\n](?=\d{3}\b)/gi, '')
+    // With both marks, as in 1,250.50, the first can only group thousands.
+    .replace(/[.,](?=\d{3}[.,]\d\d$)/, '');
   if (/[.,]\d{3}/.test(plain)) throw new Error(`"${text}" is ambiguous; write it like 1250,50`);
   return Math.round(toDecimal(plain) * 100);
 }

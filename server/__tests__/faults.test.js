@@ -30,6 +30,9 @@ test('a bad setting, a port in use and a restore beside a server each give one p
   expect(await runCommand({ ...settings, TRUST_PROXY: 'maybe' }, 'serve')).toEqual(
     failure('TRUST_PROXY must be'),
   );
+  expect(await runCommand({ DATABASE_URL: 'postgres://app:a#b@127.0.0.1/app' }, 'serve')).toEqual(
+    failure('write # as %23'),
+  );
   const sharingPort = {
     ...settings,
     DATA_DIR: join(settings.DATA_DIR, 'other'),

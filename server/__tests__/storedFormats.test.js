@@ -1,6 +1,6 @@
 /** What a release stored must open in every later one. Fixtures are never regenerated: add new ones. */
 import { randomUUID } from 'node:crypto';
-import { cp, readFile, readdir, rm, writeFile } from 'node:fs/promises';
+import { cp, readFile, readdir, rm, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { PGlite } from '@electric-sql/pglite';
@@ -74,11 +74,27 @@ test('a backup of format 1 restores, and its member can sign in', async () => {
 test('a newer or damaged backup is refused, and restores nothing', async () => {
   const copy = join(storage.DATA_DIR, 'copy');
   await cp(fixture('backup-1'), copy, { recursive: true });
+  const [photo] = await readdir(join(copy, 'media'));
+  await truncate(join(copy, 'media', photo), 20);
+  expect(await runCommand(storage, 'restore', copy)).toEqual(failure(`${photo} is missing or cut`));
   await writeFile(join(copy, 'saves.jsonl'), '');
   expect(await runCommand(storage, 'restore', copy)).toEqual(failure('saves.jsonl is damaged'));
   await writeFile(join(copy, 'backup.json'), '{"format": 2}');
   expect(await runCommand(storage, 'restore', copy)).toEqual(failure('newer release'));
   expect(await withDatabase(readConfig(storage), readPlaces)).toEqual([]);
+});
+
+test('a backup refuses a folder without a database, and names a lost photo but keeps the rest', async () => {
+  const [backup, elsewhere] = ['backup', 'elsewhere'].map((name) => join(storage.DATA_DIR, name));
+  expect(await runCommand({ DATA_DIR: elsewhere }, 'backup', backup)).toEqual(
+    failure('no database'),
+  );
+
+  await runCommand(storage, 'restore', fixture('backup-1'));
+  const [photo] = await readdir(join(storage.DATA_DIR, 'media'));
+  await rm(join(storage.DATA_DIR, 'media', photo));
+  expect(await runCommand(storage, 'backup', backup)).toEqual(failure(`Left out ${photo}`));
+  expect(await runCommand({ DATA_DIR: elsewhere }, 'restore', backup)).toMatchObject({ status: 0 });
 });
 
 test("a running embedded server's backup restores equal to its source, once", async () => {

@@ -122,3 +122,74 @@ test('a budget and town that followed from the price and point follow them when 
     { budget: 'RRR', town: 'Durban', province: 'KwaZulu-Natal' },
   ]);
 });
+
+test('--set does not replace a budget that followed from the price', async () => {
+  const row = (price) => `title,category,price_min,lat,lng\nSetter,food,${price},-33.92,18.42`;
+  await server.importText(row(500));
+  await server.importText(row(520), undefined, { defaults: { budget: 'R' } });
+  expect(await titled('Setter')).toMatchObject([{ budget: 'RRR' }]);
+});
+
+test('a row without coordinates updates the one place at its address', async () => {
+  await server.importText(`${HEADINGS},town,address\nPadstal,food,R,-32.35,22.58,Karoo,1 Main St`);
+  await server.importText('title,town,address,phone\nPadstal,Karoo,1 Main St,023 555 0100');
+  expect(await titled('Padstal')).toMatchObject([{ phone: '023 555 0100', lat: -32.35 }]);
+});
+
+test('a row without coordinates does not join two branches into one', async () => {
+  const text = `${HEADINGS}\nChain,food,R,,\nChain,food,R,-26,28\nChain,food,R,-29.8,31`;
+  expect(await server.importText(text)).toMatchObject({ added: 2, pooled: 1 });
+  expect(await server.importText(text)).toMatchObject({ added: 0, updated: 0, unchanged: 2 });
+});
+
+test('a copied row that kept its id is refused, and the original stays', async () => {
+  const id = randomUUID();
+  const original = `${id},Zip Line,outdoor,RR,-34,19`;
+  await server.importText(`id,${HEADINGS}\n${original}`);
+  const { refused } = await server.importText(
+    `id,${HEADINGS}\n${id},Abseil,outdoor,RR,-26.2,28\n${original}`,
+  );
+  expect(refused).toEqual([2, 3].map((line) => expect.stringMatching(`line ${line} .*same id`)));
+  expect(await titled('Zip Line')).toMatchObject([{ id }]);
+});
+
+test.each([
+  ['a refused row', 'evnt,R,-26,28,2027-03-13,'],
+  ['an unreadable date', 'event,R,-26,28,13 Maart,'],
+  ['a missing photo', 'event,R,-26,28,2027-03-13,gone.jpg;late.png'],
+])('%s costs a stored item none of its dates or photos', async (_, cells) => {
+  await picture('teal').jpeg().toFile(join(server.dataDir, 'early.jpg'));
+  await picture('plum').png().toFile(join(server.dataDir, 'late.png'));
+  const withSecondRow = (second) =>
+    server.importText(
+      `${HEADINGS},dates,photos\nJazz,event,R,-26,28,2027-03-06,\nJazz,${second}`,
+      undefined,
+      { now: 0 },
+    );
+  await withSecondRow('event,R,-26,28,2027-03-13,early.jpg;late.png');
+  expect(await withSecondRow(cells)).toMatchObject({
+    unchanged: 1,
+    doubts: [expect.stringContaining('stay as they were')],
+  });
+});
+
+test('an item that loads, but perhaps not as it was meant, is listed with why', async () => {
+  const id = randomUUID();
+  const headings = `id,${HEADINGS},price_min,dates,status`;
+  await server.importText(
+    `${headings}\n${id},Dearer,food,,-26,28,100,,\n,Shut,food,R,-26,28,,,archived`,
+  );
+  const { doubts } = await server.importText(`${headings}
+    ${id},Dearer,food,R,-26,28,900,,
+    ,Shut,food,R,-26,28,,,
+    ,Over,outdoor,R,-26,28,,2020-11-03,
+    ,Adrift,food,R,-34.9,32.5,,,`);
+  expect(doubts).toEqual(
+    [
+      'Dearer.*budget cell still says R',
+      'Shut.*stays archived',
+      'Over.*have all passed',
+      'Adrift.*km from any town',
+    ].map(expect.stringMatching),
+  );
+});

@@ -45,7 +45,7 @@ test.each([
         [
           'Wêreld’s Kafee',
           'Food',
-          1250.5,
+          1250.5000000000002,
           -29.858,
           31.029,
           315550100,
@@ -97,6 +97,14 @@ test('an unreadable optional value is reported and left out', async () => {
   );
   expect(row.values).toEqual({ title: 'Mill', tags: ['hike'] });
   expect(row.warnings.join()).toMatch(/ambiguous.*phone.*zorbing/);
+});
+
+test('two budgets or two prices in a cell are not run together', async () => {
+  const [row] = await read('double.csv', 'title,budget,price_min\nMill,R-RR,"50\n100"');
+  expect(row).toMatchObject({
+    refusals: [expect.stringContaining('more than one budget')],
+    warnings: [expect.stringContaining('not a number')],
+  });
 });
 
 test.each([

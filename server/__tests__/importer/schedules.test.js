@@ -44,12 +44,20 @@ describe('hours', () => {
     ],
     ['Mon closed, daily 5pm-10', 'Tu-Su 17:00-22:00'],
     ['Fr 7pm-12; Sa 9pm-2', 'Fr 19:00-00:00; Sa 21:00-02:00'],
+    ['Fr 18h00-2; Sa 8-12; Su 8:00-9:30', 'Fr 18:00-02:00; Sa 08:00-12:00; Su 08:00-09:30'],
+    ['Fr 11:00-10:00pm; Sa 09:00-9:30pm', 'Fr 11:00-22:00; Sa 09:00-21:30'],
     ['Ma-Vr 08:00 tot 16:30', 'Mo-Fr 08:00-16:30'],
   ])('%j is %s', (text, expected) => expect(formatHours(parseHours(text))).toBe(expected));
 
   test.each([
     'Mo-Fr 9-5',
     'Sa 1-5',
+    'Daily 12pm-3pm, 6:30-10',
+    'Daily 12-12',
+    'Fr 18h00-12',
+    'Fr 10:00-11:30pm',
+    'Fr 7-7:30pm',
+    'Fr 5pm-5:30',
     'Sa 11-midnight',
     'Mo-Fr 9:00-5:00',
     '09:00-17:00',
@@ -97,6 +105,14 @@ describe('dates', () => {
       '2027-09-24 - 2027-09-25 09:00-17:00',
       '2027-09-24 09:00/2027-09-24 17:00; 2027-09-25 09:00/2027-09-25 17:00',
     ],
+    ['Fri 24 - Sun 26 Sep 2027', '2027-09-24 00:00/2027-09-27 00:00'],
+    ['24/09/2027-26/09/2027', '2027-09-24 00:00/2027-09-27 00:00'],
+    ['2027-09-24-2027-09-26', '2027-09-24 00:00/2027-09-27 00:00'],
+    ['24 Sep 2027 6pm to 26 Sep 2027 midnight', '2027-09-24 18:00/2027-09-27 00:00'],
+    [
+      '24-25 Sep 2027 10:00-18:00',
+      '2027-09-24 10:00/2027-09-24 18:00; 2027-09-25 10:00/2027-09-25 18:00',
+    ],
     ['2027-03-06 09:00/14:00', '2027-03-06 09:00/2027-03-06 14:00'],
     ['2027-03-06T07:00:00Z/2027-03-06T14:00:00+02:00', '2027-03-06 09:00/2027-03-06 14:00'],
   ])('%j is %s', (text, expected) => expect(formatDates(parseDates(text))).toBe(expected));
@@ -111,6 +127,14 @@ describe('dates', () => {
     'soon',
   ])('%j is reported, not guessed', (text) =>
     expect(() => parseDates(text)).toThrow(/real day|not written like|needs an end/),
+  );
+
+  test.each([
+    ['Saturday 03/06/2027', '2027-06-03 is a Thursday'],
+    ['Saturdays 6 Mar 2027 - 27 Mar 2027 09:00-14:00', 'repeats column'],
+    ['Sat, Sun 6 Mar 2027 - 28 Mar 2027', 'not written like'],
+  ])('the weekday in %j is not ignored', (text, cause) =>
+    expect(() => parseDates(text)).toThrow(cause),
   );
 
   test('any day and times read the same in any style', () => {

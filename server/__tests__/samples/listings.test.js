@@ -39,8 +39,27 @@ test.each(CITIES)('%s has all three rails on every morning of a year', (city) =>
   expect(mornings.filter(hasEmptyRail)).toEqual([]);
 });
 
+test('a real listing replaces its sample, and outlasts loading and removing the samples', async () => {
+  const museum = async () =>
+    (await server.call('get', '/experiences?lat=-26&lng=28&similar=false&q=apartheid museum')).body
+      .items;
+  await server.importText('title,lat,lng,phone\nApartheid Museum,-26.2378,28.009,011 555 0100');
+  const [sample] = await museum();
+  expect(sample).toMatchObject({ isSample: true, category: 'culture' });
+
+  await server.importText(
+    'title,category,budget,lat,lng\nApartheid Museum,culture,R,-26.2378,28.009',
+  );
+  expect(await importSamples(server.stores)).toMatchObject({ added: 0, updated: 0 });
+  expect(await archiveSamples(server.stores.db)).toBe(report.added - 1);
+  await server.catchUp();
+  expect(await museum()).toMatchObject([
+    { id: sample.id, isSample: false, budget: 'R', hours: [] },
+  ]);
+});
+
 test('removed samples stay removed when loaded again', async () => {
-  expect(await archiveSamples(server.stores.db)).toBe(report.added);
-  expect(await importSamples(server.stores)).toMatchObject({ unchanged: report.added });
+  await archiveSamples(server.stores.db);
+  await importSamples(server.stores);
   expect(await countPublishedSamples(server.stores.db)).toBe(0);
 }, 120_000);

@@ -11,8 +11,9 @@ const NOWHERE = { has: () => true };
 /** A file's text must not be able to steer the terminal. */
 const printable = (text) => text.replace(/\p{Cc}/gu, ' ');
 
-function printReport({ added, updated, unchanged, pooled, skipped, refused, warnings }) {
+function printReport({ added, updated, unchanged, pooled, skipped, refused, warnings, doubts }) {
   for (const warning of warnings) console.error(printable(`Left out a value in ${warning}`));
+  for (const doubt of doubts) console.error(printable(`Check ${doubt}`));
   for (const label of skipped)
     console.error(
       printable(`Skipped ${label}: a curator edited it in the app; --overwrite replaces it`),

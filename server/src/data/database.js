@@ -16,6 +16,8 @@ async function migrate(db) {
     throw new UserError(
       `The database at DATABASE_URL cannot be opened: ${error.message || error.code}`,
     );
+  if (error?.code === 'ERR_INVALID_URL')
+    throw new UserError('DATABASE_URL is not a URL. In a password, write # as %23 and / as %2F.');
   if (error) throw error;
 }
 

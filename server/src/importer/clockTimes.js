@@ -18,6 +18,8 @@ function readTime(text) {
     hour: Number(hour),
     minutes: minutes ?? '00',
     half,
+    hasMinutes: minutes !== undefined,
+    isZeroLed: hour.startsWith('0'),
     isPadded: hour.length === 2 && minutes !== undefined,
   };
 }
@@ -28,25 +30,37 @@ const toClock = (time) => `${String(hourOfDay(time)).padStart(2, '0')}:${time.mi
 /** "7pm" or "19h00" as "19:00". */
 export const parseTime = (text) => toClock(readTime(text));
 
+const isLoose = (time) => !time.half && !time.isPadded && time.hour <= 12;
+
+/** Whether a time without am or pm leaves two likely readings of the span. */
+function isAmbiguous(opens, closes) {
+  if (opens.half && closes.half) return false;
+  if (opens.half || closes.half) {
+    // Each of "9-9:30pm", "10:00-11:30pm" and "11-midnight" is a short evening or a long day.
+    if (opens.hour === closes.hour && opens.minutes < closes.minutes) return !opens.isZeroLed;
+    if (closes.half === 'a') return isLoose(opens) && closes.hour === 12;
+    return closes.half === 'p' && opens.isPadded && opens.hour === 10 && closes.hour === 11;
+  }
+  if (!isLoose(closes)) return false;
+  // "18h00-2" runs past midnight, but "18h00-11" may not.
+  if (opens.hour > 12) return closes.hour > EARLIEST_USUAL_HOUR;
+  // "8-12" and "8:00-9:30" are mornings, but "1-5" and "8-10" may not be.
+  const opensInMorning = opens.isPadded || opens.hour >= EARLIEST_USUAL_HOUR;
+  return !(opensInMorning && opens.hour < closes.hour && (closes.hour === 12 || closes.hasMinutes));
+}
+
 /** A TIME_SPAN as `{opens, closes}`. */
 export function parseTimeSpan(text) {
   if (/^(24 ?h(ou)?rs|all day)$/.test(text)) return { opens: '00:00', closes: '00:00' };
   const [opens, closes] = text.split(/ ?(?:-|tot|to|till|until) ?/).map(readTime);
-  const isLoose = (time) => !time.half && !time.isPadded && time.hour <= 12;
-  const otherHalf = { a: 'p', p: 'a' };
-  const isInOrder = opens.hour % 12 < closes.hour % 12;
-  const bothLoose = isLoose(closes) && !opens.half && opens.hour <= 12;
-  const isAmbiguous =
-    (bothLoose &&
-      closes.hour < 12 &&
-      (closes.hour <= opens.hour || (isLoose(opens) && opens.hour < EARLIEST_USUAL_HOUR))) ||
-    (isLoose(opens) && closes.half === 'a' && closes.hour === 12);
-  if (isAmbiguous)
+  if (isAmbiguous(opens, closes))
     throw new Error(`"${text}" is ambiguous; add am and pm, or write it like "${EXAMPLE}"`);
 
   // A time without am or pm makes the shorter span: "1-5pm" and "5pm-10" stay in the afternoon, "9-5pm" does not.
-  if (closes.half && isLoose(opens)) opens.half = isInOrder ? closes.half : otherHalf[closes.half];
+  const halfBeside = ({ half }) =>
+    opens.hour % 12 < closes.hour % 12 ? half : { a: 'p', p: 'a' }[half];
+  if (closes.half && isLoose(opens)) opens.half = halfBeside(closes);
   else if (opens.half && !closes.half && closes.hour <= 12 && closes.hour > 0)
-    closes.half = isInOrder ? opens.half : otherHalf[opens.half];
+    closes.half = halfBeside(opens);
   return { opens: toClock(opens), closes: toClock(closes) };
 }

@@ -1,10 +1,4 @@
-import {
-  BUDGET_LABELS,
-  STATUS_LABELS,
-  TAG_LABELS,
-  parseDegrees,
-  parseRand,
-} from '@local-experiences/domain';
+import { STATUS_LABELS, TAG_LABELS, parseDegrees, parseRand } from '@local-experiences/domain';
 import { draftSchema, plainText, uuid } from '@local-experiences/domain/schemas';
 import { LRUCache } from 'lru-cache';
 import { UserError } from '../errors.js';
@@ -12,7 +6,7 @@ import { escapeFormula, partsOf, unescapeFormula } from './cellText.js';
 import { formatDates, parseDates } from './datesColumn.js';
 import { formatHours, parseHours } from './hoursColumn.js';
 import { formatRepeats, parseRepeats } from './repeatsColumn.js';
-import { choice, keyOf, toFlag, toPhone } from './valueReaders.js';
+import { choice, keyOf, toBudget, toFlag, toPhone } from './valueReaders.js';
 
 const LONGEST_CELL = 30_000;
 const NO_VALUE = /^(n\/a|#n\/a|null|-)$/i;
@@ -63,7 +57,7 @@ const COLUMNS = {
   title: { also: ['name'], isVital: true, isFreeText: true },
   description: { isFreeText: true },
   category: { read: toCategory, isVital: true },
-  budget: { read: choice(BUDGET_LABELS), isVital: true },
+  budget: { read: toBudget, isVital: true },
   price_min: price('priceMinCents', ['minprice', 'price']),
   price_max: price('priceMaxCents', ['maxprice']),
   lat: degrees(['latitude']),

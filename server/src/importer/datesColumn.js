@@ -2,6 +2,7 @@ import {
   DAY_MS,
   EXPERIENCE_LIMITS,
   MONTH_NAMES,
+  WEEKDAY_NAMES,
   lengthOf,
   parseDay,
   clockOf,
@@ -10,6 +11,7 @@ import {
   sastInstant,
   toOccurrence,
   toSpan,
+  weekdayOf,
 } from '@local-experiences/domain';
 import { calendarDay } from '@local-experiences/domain/schemas';
 import { partsOf, simplified, unreadable } from './cellText.js';
@@ -25,7 +27,12 @@ const ONLY_TIMES = new RegExp(`^${TIME_SPAN}$`);
 // Without seconds, "09:00-17:00" is two times, not a time and its zone.
 const WITH_ZONE = /^\d\d:\d\d(z|\+\d\d:\d\d|:\d\d(\.\d+)?(z|[+-]\d\d:\d\d))$/;
 
-const YEAR_LAST = /(?<![\d:]|\d{4}-|\d{4}-\d\d-)(\d\d?)([/.-])(\d\d?)\2(\d{4})\b/g;
+// Not the "09-24-2027" that lies within "2027-09-24-2027-09-26".
+const YEAR_LAST = /(?<![\d:]|\d{4}-(?:\d\d-)?(?=\d+-))(\d\d?)([/.-])(\d\d?)\2(\d{4})\b/g;
+const WEEKDAY_BEFORE_DAY = new RegExp(
+  `\\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? (?=\\d|${MONTH})`,
+  'g',
+);
 
 const isoDate = (year, month, day) =>
   [year, MONTHS.indexOf(month) + 1 || month, day]
@@ -34,11 +41,11 @@ const isoDate = (year, month, day) =>
 
 /** South Africans write the day first, or the year first. */
 const DAY_FORMS = [
-  [/\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /g, ''],
+  [WEEKDAY_BEFORE_DAY, ''],
   [/\b(\d{4})[/.](\d\d?)[/.](\d\d?)\b/g, (_, year, month, day) => isoDate(year, month, day)],
   [YEAR_LAST, (_, day, mark, month, year) => isoDate(year, month, day)],
   [
-    new RegExp(`^${ORDINAL}(?: ${MONTH})? ?(?:-|to) ?${ORDINAL} ${MONTH} (\\d{4})$`),
+    new RegExp(`^${ORDINAL}(?: ${MONTH})? ?(?:-|to) ?${ORDINAL} ${MONTH} (\\d{4})\\b`),
     (_, first, firstMonth, last, month, year) =>
       `${isoDate(year, firstMonth ?? month, first)}/${isoDate(year, month, last)}`,
   ],
@@ -52,9 +59,19 @@ const DAY_FORMS = [
   ],
 ];
 
-/** Simplified text with each day in it written YYYY-MM-DD. */
-export const withIsoDays = (text) =>
-  DAY_FORMS.reduce((result, [form, toIso]) => result.replace(form, toIso), text);
+/** Simplified text with each day in it written YYYY-MM-DD. A weekday before a day must agree with it. */
+export function withIsoDays(text) {
+  const result = DAY_FORMS.reduce((plain, [form, toIso]) => plain.replace(form, toIso), text);
+  const days = result.split(DAY).filter((part) => DAY.test(part));
+  const weekdays = days.map((day) => WEEKDAY_NAMES[weekdayOf(parseDay(checkedDay(day)))]);
+  for (const [word, start] of text.matchAll(WEEKDAY_BEFORE_DAY)) {
+    if (word.includes('days'))
+      throw new Error(`"${text}" comes every week; put it in the repeats column`);
+    if (days.length > 0 && !weekdays.some((name) => name.toLowerCase().startsWith(start)))
+      throw new Error(`"${text.trim()}" names the wrong weekday: ${days[0]} is a ${weekdays[0]}`);
+  }
+  return result;
+}
 
 const yearLastDay = (text, isWanted) =>
   [...text.matchAll(YEAR_LAST)].find(([, first, , second]) => isWanted(+first, +second))?.[0];
@@ -113,7 +130,7 @@ function parseRange(text) {
   if (!firstTime && ONLY_TIMES.test(lastTime)) return onEachDay(days, lastTime);
   return {
     start: toInstant(days[0], firstTime || '00:00'),
-    end: toInstant(days[1], lastTime || '24:00'),
+    end: toInstant(days[1], lastTime.replace('midnight', '') || '24:00'),
   };
 }
 

@@ -12,7 +12,7 @@ async function readPhotoFile(path) {
   return readFile(path);
 }
 
-/** Returns `(paths, warn) => photos`, which stores each file once and reports those it cannot use. */
+/** Returns `(paths, warn) => photos`, which stores each file once. One that it cannot use is reported, and null. */
 export function photoImporter(mediaStore, loadPhoto = readPhotoFile) {
   const limit = pLimit(Math.min(4, availableParallelism()));
   const byPath = new Map();
@@ -33,9 +33,10 @@ export function photoImporter(mediaStore, loadPhoto = readPhotoFile) {
         (error) => {
           if (!(error instanceof UserError)) throw error;
           warn(`photos: ${path}: ${error.message}`);
+          return null;
         },
       ),
     );
-    return (await Promise.all(photos)).filter(Boolean);
+    return Promise.all(photos);
   };
 }

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { inBatches } from '../batches.js';
 import { inTransaction } from '../data/database.js';
 import {
@@ -7,42 +6,27 @@ import {
   refreshStatistics,
   saveExperiences,
 } from '../data/experiences.js';
-import { UserError } from '../errors.js';
 import { photoImporter } from './importPhotos.js';
+import { judgeItem } from './judgeItem.js';
 import { matchRows } from './matchRows.js';
-import { mergeValues, poolValues } from './mergeRows.js';
+import { poolValues } from './mergeRows.js';
+import { wordsOf } from './PlaceIndex.js';
 
 const FIRST_STATISTICS_AT = 2000;
 
-/** Counts or lists an item's outcome in the report, and returns the item if it is to be saved. */
-function judge({ id, rows, values }, stored, options, report) {
-  try {
-    const experience = mergeValues(stored, values, options);
-    if (stored && isDeepStrictEqual(stored, experience)) {
-      report.unchanged++;
-    } else if (stored?.editedInApp && !options.overwrite) {
-      report.skipped.push(rows[0].label);
-    } else {
-      report[stored ? 'updated' : 'added']++;
-      return { ...experience, id, editedInApp: false };
-    }
-  } catch (error) {
-    if (!(error instanceof UserError)) throw error;
-    for (const { label } of rows) report.refused.push(`${label}: ${error.message}`);
-  }
-  return null;
-}
+const namesOf = ({ values: { id, title } }) => [id, wordsOf(title)].filter(Boolean);
 
 /**
  * Saves the good rows a batch at a time, so an interrupted import keeps whole items and can be run
- * again. Returns `{added, updated, unchanged, pooled}` as counts and `{skipped, refused, warnings}` as lines.
+ * again. Returns `{added, updated, unchanged, pooled}` as counts and
+ * `{skipped, refused, warnings, doubts}` as lines.
  */
 export async function importRows(
   { db, mediaStore },
   rows,
-  { defaults = {}, onProgress, loadPhoto, ...choices },
+  { defaults = {}, now = Date.now(), onlyAdds, onProgress, loadPhoto, ...choices },
 ) {
-  const options = { ...choices, defaults };
+  const options = { ...choices, defaults, now };
   const report = {
     added: 0,
     updated: 0,
@@ -51,23 +35,31 @@ export async function importRows(
     skipped: [],
     refused: [],
     warnings: [],
+    doubts: [],
   };
   const readable = rows.filter(({ label, refusals, warnings }) => {
     if (refusals.length > 0) report.refused.push(`${label}: ${refusals.join('; ')}`);
     else for (const text of warnings) report.warnings.push(`${label}: ${text}`);
     return refusals.length === 0;
   });
-  const items = matchRows(readable, await readPlaces(db), defaults);
-  report.pooled = readable.length - items.length;
+  const matched = matchRows(readable, await readPlaces(db), defaults);
+  report.pooled = readable.length - matched.length;
+  const items = onlyAdds ? matched.filter(({ isNew }) => isNew) : matched;
+  // By id or title alone, since a refused row may have no point that can be read.
+  const losingDates = new Set(rows.filter((row) => row.losesDates).flatMap(namesOf));
 
   const importPhotos = photoImporter(mediaStore, loadPhoto);
   let done = 0;
   async function prepare(item) {
     const values = poolValues(item.rows);
     const warn = (text) => report.warnings.push(`${item.rows[0].label}: ${text}`);
-    if (values.photoPaths) values.photos = await importPhotos(values.photoPaths, warn);
+    const photos = values.photoPaths ? await importPhotos(values.photoPaths, warn) : [];
+    values.photos = photos.filter(Boolean);
+    const partLists = photos.includes(null) ? ['photos'] : [];
+    if (namesOf({ values }).some((name) => losingDates.has(name)))
+      partLists.push('occurrences', 'repeats');
     onProgress?.(++done / items.length);
-    return { ...item, values };
+    return { ...item, values, partLists };
   }
 
   let statisticsDueAt = FIRST_STATISTICS_AT;
@@ -79,7 +71,7 @@ export async function importRows(
         batch.map(({ id }) => id),
       );
       const stored = new Map(locked.map((experience) => [experience.id, experience]));
-      const changed = prepared.map((item) => judge(item, stored.get(item.id), options, report));
+      const changed = prepared.map((item) => judgeItem(item, stored.get(item.id), options, report));
       if (!options.dryRun) await saveExperiences(transaction, changed.filter(Boolean));
     });
     if (report.added >= statisticsDueAt && !options.dryRun) {

@@ -41,21 +41,42 @@ const DERIVED_FROM = {
   province: ['lat', 'lng'],
 };
 
-/** Whether a stored field only followed from others that the cells now change. */
-const isOutdated = (field, stored, values) =>
-  DERIVED_FROM[field]?.some((source) => source in values && values[source] !== stored[source]) &&
-  withDefaults({ ...stored, [field]: null })[field] === stored[field];
+/** The stored fields that only followed from others that the cells now change. */
+export const outdatedFields = (stored, values) =>
+  Object.keys(DERIVED_FROM).filter(
+    (field) =>
+      stored[field] &&
+      DERIVED_FROM[field].some((source) => source in values && values[source] !== stored[source]) &&
+      followsDefault(stored, field),
+  );
+
+export const followsDefault = (item, field) =>
+  withDefaults({ ...item, [field]: null })[field] === item[field];
+
+function keptFields(stored, values) {
+  const kept = Object.entries(stored).filter(([, value]) => value !== null && value.length !== 0);
+  const derivedAgain = outdatedFields(stored, values).map((field) => [field, null]);
+  return Object.fromEntries([...kept, ...derivedAgain]);
+}
+
+function toDraft(fields) {
+  const { data, error } = draftSchema.safeParse(fields);
+  if (error) throw new UserError(Object.values(fieldErrors(error)).join('; '));
+  return withDefaults(data);
+}
+
+/** A real listing takes the place of its sample, so that nothing unverified passes as the curator's. */
+const replacesSample = (stored, given) =>
+  stored.isSample &&
+  !given.isSample &&
+  given.id !== stored.id &&
+  Object.keys(publishingProblems(toDraft(given))).length === 0;
 
 /** The item as it should be. The cells outrank what is stored, which outranks the defaults. */
 export function mergeValues(stored, values, { defaults, publish }) {
-  const kept = Object.entries(stored ?? {}).filter(
-    ([field, value]) => value !== null && value.length !== 0 && !isOutdated(field, stored, values),
-  );
-  const fields = { ...defaults, ...Object.fromEntries(kept), ...values };
-  const { data, error } = draftSchema.safeParse(fields);
-  if (error) throw new UserError(Object.values(fieldErrors(error)).join('; '));
-
-  const draft = withDefaults(data);
+  const startsAfresh = !stored || replacesSample(stored, { ...defaults, ...values });
+  const fields = { ...defaults, ...(!startsAfresh && keptFields(stored, values)), ...values };
+  const draft = toDraft(fields);
   const carried = fields.status ?? 'draft';
   const status = values.status ?? (publish && carried === 'draft' ? 'published' : carried);
   const problems = status === 'published' ? Object.values(publishingProblems(draft)) : [];

@@ -109,11 +109,16 @@ function fromCsv(bytes, columnOf) {
   return [toTable(records)];
 }
 
-/** Excel has no time zones, and the library gives a cell's clock time as UTC. */
-const sheetCell = (value) =>
-  value instanceof Date
-    ? new Date(Math.round(value / 60_000) * 60_000).toISOString().slice(0, 16).replace('T00:00', '')
-    : String(value ?? '');
+function sheetCell(value) {
+  // Excel shows 15 digits, so the 121.00000000000001 of a formula is 121.
+  if (typeof value === 'number') return String(Number(value.toPrecision(15)));
+  if (!(value instanceof Date)) return String(value ?? '');
+  // Excel has no time zones, and the library gives a cell's clock time as UTC.
+  return new Date(Math.round(value / 60_000) * 60_000)
+    .toISOString()
+    .slice(0, 16)
+    .replace('T00:00', '');
+}
 
 async function fromWorkbook(bytes, columnOf) {
   let unzippedBytes = 0;

@@ -6,6 +6,8 @@ import { monthFirstDay, twoWayDay } from './datesColumn.js';
 import { readRecords } from './readRecords.js';
 import { keyOf } from './valueReaders.js';
 
+const DATE_COLUMNS = ['dates', 'repeats'];
+
 /** `{column: index}` for a table, given the headings mapped by hand. A column's own name outranks its others. */
 function matchHeadings({ headings, mayRepeatHeadings }, mapped) {
   const keys = headings.map(keyOf);
@@ -37,9 +39,13 @@ function toRow(path, { where, cells, problem }, matched) {
   return row;
 }
 
+/** Whether a cell says something that its row will not bring in. */
+const isLeftOut = (column, cell, { refusals }) =>
+  refusals.length > 0 ? Boolean(cell?.trim()) : readCells([[column, cell]]).warnings.length > 0;
+
 /** Once a table has written a month first, its other days cannot be trusted to be day first. */
 function toRows(path, { records }, matched) {
-  const daysIn = ({ cells }) => `${cells[matched.dates]} ${cells[matched.repeats]}`;
+  const daysIn = ({ cells }) => DATE_COLUMNS.map((column) => cells[matched[column]]).join(' ');
   const monthFirst = records.map((record) => monthFirstDay(daysIn(record))).find(Boolean);
   return Array.from(draining(records), (record) => {
     const row = toRow(path, record, matched);
@@ -48,11 +54,14 @@ function toRows(path, { records }, matched) {
       row.refusals.push(
         `${doubted} is ambiguous in a file that also has ${monthFirst}; write its days as YYYY-MM-DD`,
       );
+    row.losesDates = DATE_COLUMNS.some((column) =>
+      isLeftOut(column, record.cells[matched[column]], row),
+    );
     return row;
   });
 }
 
-/** A file as `{rows, unused}`; each row is `{label, values, refusals, warnings}`. */
+/** A file as `{rows, unused}`; each row is `{label, values, refusals, warnings, losesDates}`. */
 export async function readRows(path, mapped = {}) {
   const mappedColumn = (text) =>
     Object.keys(mapped).find((column) => keyOf(mapped[column]) === keyOf(text));

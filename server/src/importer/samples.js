@@ -8,7 +8,7 @@ import { readRows } from './readRows.js';
 
 const LISTINGS = fileURLToPath(new URL('../../samples/listings', import.meta.url));
 
-/** Publishes the sample listings, each with an illustration as its photo. */
+/** Publishes the sample listings that the catalogue lacks, each with an illustration as its photo. */
 export async function importSamples(stores) {
   const files = await Promise.all(
     (await readdir(LISTINGS)).sort().map((name) => readRows(join(LISTINGS, name))),
@@ -18,5 +18,5 @@ export async function importSamples(stores) {
     Object.assign(rows[index].values, { photoPaths: [scene], photoCredits: ['Illustration'] });
   });
   const loadPhoto = (scene) => sharp(scene).png({ compressionLevel: 0 }).toBuffer();
-  return importRows(stores, rows, { publish: true, loadPhoto });
+  return importRows(stores, rows, { publish: true, onlyAdds: true, loadPhoto });
 }

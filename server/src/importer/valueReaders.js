@@ -1,5 +1,5 @@
 /** Readers for single values. Each throws on text that it cannot read. */
-import { toWords } from '@local-experiences/domain';
+import { BUDGET_LABELS, toWords } from '@local-experiences/domain';
 
 export const keyOf = (text) => toWords(text).join('');
 
@@ -15,6 +15,13 @@ export function choice(namesByValue) {
     if (values.has(singular(text))) return values.get(singular(text));
     throw new Error(`"${text}" is not one of: ${Object.keys(namesByValue).join(', ')}`);
   };
+}
+
+const oneBudget = choice(BUDGET_LABELS);
+export function toBudget(text) {
+  // A choice pays no heed to punctuation, and would read "R-RR" as RRR.
+  if (/R ?[^\w ]+ ?R/i.test(text)) throw new Error(`"${text}" is more than one budget; choose one`);
+  return oneBudget(text);
 }
 
 const yesOrNo = choice({ yes: ['y', 'true', '1', 'ja', 'x'], no: ['n', 'false', '0', 'nee'] });

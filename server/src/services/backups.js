@@ -13,7 +13,7 @@ import {
   writeTable,
 } from '../data/tables.js';
 import { UserError } from '../errors.js';
-import { PHOTO_SIZES, photoFileName } from './photos.js';
+import { PHOTO_SIZES, isWholeWebp, photoFileName } from './photos.js';
 
 const FORMAT_VERSION = 1;
 const ROWS_AT_ONCE = 500;
@@ -21,16 +21,20 @@ const ROWS_AT_ONCE = 500;
 const manifestFile = (folder) => join(folder, 'backup.json');
 const tableFile = (folder, table) => join(folder, `${table}.jsonl`);
 
+/** Returns the names of the files that are missing or cut short. */
 async function copyPhotos(storagePaths, from, to) {
+  const lost = [];
   for (const storagePath of storagePaths) {
     for (const name of PHOTO_SIZES.map((size) => photoFileName(storagePath, size))) {
-      if (!from.has(name)) throw new UserError(`The photo ${name} is missing from ${from.folder}`);
-      await to.put(name, await from.get(name));
+      const bytes = from.has(name) && (await from.get(name));
+      if (bytes && isWholeWebp(bytes)) await to.put(name, bytes);
+      else lost.push(name);
     }
   }
+  return lost;
 }
 
-/** Writes the database as it is at one instant, and its photos, to a new folder. Returns rows by table. */
+/** Writes the database as it is at one instant, and its photos, to a new folder: `{rowCounts, lostPhotos}`. */
 export async function writeBackup({ db, mediaStore }, folder) {
   await mkdir(folder, { recursive: true, mode: 0o700 });
   if ((await readdir(folder)).length > 0)
@@ -53,14 +57,14 @@ export async function writeBackup({ db, mediaStore }, folder) {
       });
     return readStoragePaths(transaction);
   });
-  await copyPhotos(storagePaths, mediaStore, createDiskMediaStore(folder));
+  const lostPhotos = await copyPhotos(storagePaths, mediaStore, createDiskMediaStore(folder));
   // Written last, so that only a finished backup has one.
   await writeFile(
     manifestFile(folder),
-    `${JSON.stringify({ format: FORMAT_VERSION, rowCounts }, null, 2)}\n`,
+    `${JSON.stringify({ format: FORMAT_VERSION, rowCounts, lostPhotos }, null, 2)}\n`,
     { flush: true },
   );
-  return rowCounts;
+  return { rowCounts, lostPhotos };
 }
 
 async function readManifest(folder) {
@@ -88,7 +92,7 @@ async function restoreTable(transaction, file, table) {
 
 /** Fills an empty database from a backup, wholly or not at all. Returns rows by table. */
 export async function restoreBackup({ db, mediaStore }, folder) {
-  const { rowCounts } = await readManifest(folder);
+  const { rowCounts, lostPhotos } = await readManifest(folder);
   await inTransaction(db, async (transaction) => {
     if (await holdsAnything(transaction))
       throw new UserError(
@@ -103,7 +107,14 @@ export async function restoreBackup({ db, mediaStore }, folder) {
       if (count !== rowCounts[table])
         throw new UserError(`${file} is damaged or cut short. Nothing was restored.`);
     }
-    await copyPhotos(await readStoragePaths(transaction), createDiskMediaStore(folder), mediaStore);
+    const backedUp = createDiskMediaStore(folder);
+    const lostBefore = new Set(lostPhotos);
+    const lost = await copyPhotos(await readStoragePaths(transaction), backedUp, mediaStore);
+    const damaged = lost.find((name) => !lostBefore.has(name));
+    if (damaged)
+      throw new UserError(
+        `${join(backedUp.folder, damaged)} is missing or cut short. Nothing was restored.`,
+      );
   });
   await refreshStatistics(db);
   return rowCounts;

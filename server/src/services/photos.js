@@ -27,6 +27,9 @@ async function encode(picture, { quality, mostBytes, ...shape }) {
 const isBareWebp = (bytes) =>
   bytes.toString('latin1', 8, 16) === 'WEBPVP8 ' && bytes.readUInt32LE(16) + 21 >= bytes.length;
 
+/** A WebP's header states its length. */
+export const isWholeWebp = (bytes) => bytes.length > 8 && bytes.length >= bytes.readUInt32LE(4) + 8;
+
 async function decode(picture) {
   const { data, info } = await picture.raw().toBuffer({ resolveWithObject: true });
   return sharp(data, { raw: info });
