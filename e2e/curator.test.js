@@ -121,3 +121,13 @@ test("edits made offline collapse into one, and a stale one keeps the form's tex
   await button('Save').click();
   await eventually(async () => (await stored())[0].title, 'My name');
 });
+
+test('typed coordinates take the town and province with them', async () => {
+  const { button, field, fillMarket, see, stored } = await openConsole();
+  await fillMarket('Moved Market');
+  await field('Latitude').fill('-29,858');
+  await field('Longitude').fill('31,029');
+  await button('Publish').click();
+  await see(/^Published · Markets/);
+  expect(await stored()).toMatchObject([{ town: 'Durban', province: 'KwaZulu-Natal' }]);
+});

@@ -1,5 +1,5 @@
 /** The feed, search and Detail, against the real server with the samples, on a Wednesday. */
-import { formatDistance, metresBetween } from '@local-experiences/domain';
+import { HOUR_MS, formatDistance, metresBetween } from '@local-experiences/domain';
 import { eventually } from '../server/__tests__/support/eventually.js';
 import { importSamples } from '../server/src/importer/samples.js';
 import { STELLENBOSCH, WEDNESDAY, useAppInBrowser } from './support/app.js';
@@ -133,7 +133,7 @@ test('Back keeps the scroll position, and a restart without the server keeps car
     true,
   );
   await page.route('**/api/**', (route) => route.abort());
-  await page.clock.setSystemTime(WEDNESDAY + 3_600_000);
+  await page.clock.setSystemTime(WEDNESDAY + HOUR_MS);
   await page.reload();
   await see('Offline');
   await button(`Unsave ${title}`).waitFor();
@@ -183,4 +183,39 @@ test('a return visit shows its cards with no connection at all', async () => {
   await page.goto(app.server.url);
   await see('Offline');
   expect(await cards().first().textContent()).toMatch(/\d k?m/);
+});
+
+test('coming back to the app hours later reads the GPS again', async () => {
+  const { page, button, see } = await app.open(atPosition(-33.925, 18.424));
+  const setVisibility = (state) =>
+    page.evaluate(`Object.defineProperty(document, 'visibilityState', { value: '${state}', configurable: true });
+      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }))`);
+  await button('Use my location').click();
+  await see('Near Cape Town');
+  await setVisibility('hidden');
+  await page.context().setGeolocation({ latitude: -34.036, longitude: 23.047 });
+  await page.clock.setSystemTime(WEDNESDAY + 6 * HOUR_MS);
+  await setVisibility('visible');
+  await eventually(() => button('Change location: Near Knysna').count(), 1);
+});
+
+test('"Open now" is asked again as time passes', async () => {
+  const { page, pill, see, tab } = await app.openFeed();
+  const asked = async () =>
+    (await page.requests()).filter((request) => request.url().includes('openNow')).length;
+  await tab('Search');
+  await pill('Open now').click();
+  await see('found');
+  await page.clock.fastForward(HOUR_MS);
+  await eventually(asked, 2);
+});
+
+test('a chip that is tapped far along the row stays in view', async () => {
+  const { page, pill, tab } = await app.openFeed();
+  await tab('Search');
+  await pill('Dogs welcome').click();
+  await eventually(async () => {
+    const { x } = await pill('Dogs welcome').boundingBox();
+    return x > 0 && x < page.viewportSize().width;
+  }, true);
 });

@@ -60,3 +60,13 @@ test("the map follows Search's text, and offline shows the pins of cached cards"
   await see('Offline');
   await button('3 places').waitFor();
 });
+
+test('a map with nothing in view says so, and goes to the nearest when asked', async () => {
+  const { page, button, chooseTown, see, text } = await openMap();
+  await button('Change location: Stellenbosch').click();
+  await chooseTown('Calvinia', 'Calvinia');
+  await see('Nothing in view');
+  await page.getByRole('button', { name: /^Go to the nearest, \d/ }).click();
+  await button('Yard Braai').waitFor();
+  expect(await text('Nothing in view').count()).toBe(0);
+});

@@ -92,13 +92,15 @@ test("a guest's saves that a full account cannot take come back on signing out",
   expect(phone.library()).toMatchObject({ saves: [MILL], collections: [{ name: 'Mine' }] });
 });
 
-test("one member's theme does not reach the next member's account", async () => {
+test("one member's theme and searches do not reach the next member", async () => {
   const phone = await signedInPhone(await newMember());
   phone.app.changeLibrary({ type: 'theme', theme: 'dark' });
+  phone.app.useSearchStore.setState({ recentSearches: ['wine'] });
   await phone.app.signOut();
   const next = await newMember();
   await phone.signIn(next);
   expect((await next.read()).profile.theme).toBe('system');
+  expect(phone.app.useSearchStore.getState().recentSearches).toEqual([]);
 });
 
 /** What the server should hold, given each change once, in the order in which they first reached it. */

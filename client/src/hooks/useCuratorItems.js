@@ -4,6 +4,7 @@ import { callAsMember } from '../services/memberCall';
 import { editsOf, useEditStore } from '../stores/editStore';
 import { useLibraryStore } from '../stores/libraryStore';
 import useIsOffline from './useIsOffline';
+import useNextPage from './useNextPage';
 
 const NO_PAGES = [];
 
@@ -35,6 +36,6 @@ export default function useCuratorItems(status, q) {
     isOffline,
     hasFailed: isOffline || result.isError,
     refresh: result.refetch,
-    loadMore: () => result.hasNextPage && !result.isFetching && result.fetchNextPage(),
+    nextPage: useNextPage(result),
   };
 }

@@ -7,6 +7,10 @@ import { useKeptCardStore } from '../stores/keptCardStore';
 import { currentLibrary } from '../stores/libraryStore';
 import useHides, { toHides } from './useHides';
 import useIsOffline from './useIsOffline';
+import useNextPage from './useNextPage';
+import useSettled from './useSettled';
+
+const SLOW_MS = 2000;
 
 const uniqueById = (cards) => [...new Map(cards.map((card) => [card.id, card])).values()];
 
@@ -31,9 +35,15 @@ function usePages(path, call, query, now, options) {
   });
   const isOffline = useIsOffline(result);
   const { hides, isShown } = useHides();
-  const { data, isPlaceholderData, hasNextPage, isFetching } = result;
+  const { data, isPlaceholderData, isFetching } = result;
+  const nextPage = useNextPage(result);
+  // The last query's results stand in for a moment only, or they would pass as this one's.
+  const awaited = isPlaceholderData && isFetching && query;
+  const isSlow = useSettled(awaited, SLOW_MS) === query && Boolean(awaited);
   const needsCache =
-    isOffline && options?.enabled !== false && (!data || isPlaceholderData || call === 'search');
+    (isOffline || isSlow) &&
+    options?.enabled !== false &&
+    (!data || isPlaceholderData || call === 'search');
 
   const offlinePage = useMemo(
     () => needsCache && answerOffline(call, { ...query, ...hides }, now),
@@ -62,11 +72,13 @@ function usePages(path, call, query, now, options) {
     firstPage,
     items,
     isOffline,
+    isSlow: isSlow && !isOffline,
+    isFromPhone: Boolean(offlinePage),
     fetchedAt: offlinePage ? undefined : result.dataUpdatedAt,
     isOutdated: isPlaceholderData && !needsCache,
     hasFailed: !firstPage && (isOffline || result.isError),
     refresh: result.refetch,
-    loadMore: () => hasNextPage && !isFetching && result.fetchNextPage(),
+    nextPage: offlinePage ? null : nextPage,
   };
 }
 
@@ -97,7 +109,13 @@ function useReply(path, call, query, now, options) {
     () => (needsCache && answerOffline(call, { ...query, ...hides }, now)) || data,
     [needsCache, call, query, hides, now, data],
   );
-  return { reply, isOffline, hasFailed: result.isError && !isOffline, refresh: result.refetch };
+  return {
+    reply,
+    isOffline,
+    isOutdated: isPlaceholderData && !needsCache,
+    hasFailed: result.isError && !isOffline,
+    refresh: result.refetch,
+  };
 }
 
 export const useTiles = (query, now) => useReply('/browse', 'browse', query, now).reply?.tiles;

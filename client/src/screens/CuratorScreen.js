@@ -110,7 +110,7 @@ export default function CuratorScreen({ navigation }) {
         renderItem={renderItem}
         ListHeaderComponent={<View>{unsent}</View>}
         ListEmptyComponent={unsent.length === 0 ? empty : null}
-        onEndReached={list.loadMore}
+        onEndReached={list.nextPage?.load}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
       />

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Button from '../components/ui/Button';
 import CardList from '../components/cards/CardList';
@@ -15,6 +15,7 @@ import Sheet from '../components/ui/Sheet';
 import useClock from '../hooks/useClock';
 import { useFeed } from '../hooks/useDiscovery';
 import useLocate from '../hooks/useLocate';
+import useOnOpening from '../hooks/useOnOpening';
 import useOpenDetail from '../hooks/useOpenDetail';
 import { useLibrary } from '../stores/libraryStore';
 import { usePlaceStore } from '../stores/placeStore';
@@ -48,7 +49,7 @@ export default function FeedScreen({ navigation }) {
       },
     );
   }, [locate, navigation]);
-  useEffect(followGps, [followGps]);
+  useOnOpening(followGps);
 
   const handleRefresh = () => {
     followGps();
@@ -67,9 +68,11 @@ export default function FeedScreen({ navigation }) {
     [navigation, query],
   );
 
+  const listKey = `${lat} ${lng} ${category} ${tag}`;
   const header = feed.firstPage && (
     <View>
       <FeedRails
+        key={listKey}
         rails={feed.firstPage.rails}
         clock={clock}
         onOpen={handleOpen}
@@ -85,15 +88,17 @@ export default function FeedScreen({ navigation }) {
       </SectionTitle>
     </View>
   );
-  const empty = feed.firstPage ? (
-    <EmptyFeed
-      nearestM={feed.firstPage.nearestM}
-      onWiden={setRadius}
-      onChooseTown={handleChooseTown}
-    />
-  ) : (
-    <Pending hasFailed={feed.hasFailed} onRetry={feed.refresh} />
-  );
+  // That the phone holds nothing for a place does not mean that there is nothing.
+  const empty =
+    feed.firstPage && !feed.isFromPhone ? (
+      <EmptyFeed
+        nearestM={feed.firstPage.nearestM}
+        onWiden={setRadius}
+        onChooseTown={handleChooseTown}
+      />
+    ) : (
+      <Pending hasFailed={feed.hasFailed || feed.isFromPhone} onRetry={feed.refresh} />
+    );
 
   return (
     <View className="flex-1 bg-page">
@@ -101,13 +106,13 @@ export default function FeedScreen({ navigation }) {
       {feed.isOffline && <OfflineBanner fetchedAt={feed.fetchedAt} />}
       <FeedPills choice={shownChoice} hiddenCategories={hiddenCategories} onChange={setChoice} />
       <CardList
-        resetKey={`${lat} ${lng} ${category} ${tag}`}
+        resetKey={listKey}
         cards={feed.items}
         clock={clock}
         header={header}
         empty={empty}
+        nextPage={feed.nextPage}
         onRefresh={handleRefresh}
-        onEndReached={feed.loadMore}
         onOpen={handleOpen}
       />
       <Sheet title="Distance" isOpen={isChoosingRadius} onClose={() => setChoosingRadius(false)}>

@@ -10,6 +10,7 @@ import Pill from '../components/ui/Pill';
 import SearchFilters from '../components/search/SearchFilters';
 import Sheet from '../components/ui/Sheet';
 import MapCanvas from '../components/map/MapCanvas';
+import NothingInView from '../components/map/NothingInView';
 import PinPreview from '../components/map/PinPreview';
 import SpotList from '../components/map/SpotList';
 import useClock from '../hooks/useClock';
@@ -54,7 +55,7 @@ export default function MapScreen({ navigation }) {
     () => ({ ...query, zoom: Math.floor(settled.zoom), bbox: size && viewportOf(settled, size) }),
     [query, settled, size],
   );
-  const { reply, isOffline, hasFailed } = useMarkers(
+  const { reply, isOffline, isOutdated, hasFailed } = useMarkers(
     mapQuery,
     clock.now,
     useIsFocused() && size !== null,
@@ -78,6 +79,7 @@ export default function MapScreen({ navigation }) {
         { onSuccess: () => usePlaceStore.getState().location !== location && recentre() },
       );
   }
+  const handleShowList = () => navigation.navigate('Search');
   function handleOpen(card) {
     setChosen(null);
     openDetail(card);
@@ -90,12 +92,7 @@ export default function MapScreen({ navigation }) {
       {hasFailed && <Banner text="The pins could not be loaded. Move the map to try again." />}
       <View className="pb-1">
         <SearchFilters clock={clock}>
-          <Pill
-            icon="list"
-            label="List"
-            name="Show as list"
-            onPress={() => navigation.navigate('Search')}
-          />
+          <Pill icon="list" label="List" name="Show as list" onPress={handleShowList} />
           {query.q !== '' && (
             <Pill isChosen icon="close" label={`“${query.q}”`} onPress={() => setText('')} />
           )}
@@ -109,7 +106,16 @@ export default function MapScreen({ navigation }) {
         onResize={setSize}
         onPressMarker={handlePressMarker}
         onRecentre={handleRecentre}
-      />
+      >
+        {reply && !isOutdated && markers.length === 0 && (
+          <NothingInView
+            query={query}
+            clock={clock}
+            onShowPlace={(place) => setCamera(cameraOver(place))}
+            onShowList={handleShowList}
+          />
+        )}
+      </MapCanvas>
       {chosen && (
         <Sheet
           isOpen

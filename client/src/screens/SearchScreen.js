@@ -86,7 +86,10 @@ export default function SearchScreen({ navigation }) {
       </SectionTitle>
     ) : null;
   const empty = search.firstPage ? (
-    <EmptyState icon="search-outline" title="No matches">
+    <EmptyState
+      icon="search-outline"
+      title={search.isFromPhone ? 'No matches on this phone' : 'No matches'}
+    >
       {wayOut}
     </EmptyState>
   ) : (
@@ -98,7 +101,7 @@ export default function SearchScreen({ navigation }) {
       <TitleBar title="Search">
         <SearchCard label="Search by name" value={text} onChange={setText} onSubmit={remember} />
       </TitleBar>
-      {search.isOffline && <OfflineBanner />}
+      {(search.isOffline || search.isSlow) && <OfflineBanner isOnlySlow={search.isSlow} />}
       <SearchFilters clock={clock}>
         <Pill
           icon="map-outline"
@@ -144,13 +147,13 @@ export default function SearchScreen({ navigation }) {
       ) : (
         <CardList
           testID={search.isOutdated ? undefined : `results for ${q}`}
-          resetKey={search.items[0]?.id}
+          resetKey={JSON.stringify([query, isSimilarShown])}
           cards={isSimilarShown ? similar : search.items}
           arePassing={isTyping || search.isOutdated}
           clock={clock}
           header={header}
           empty={empty}
-          onEndReached={search.loadMore}
+          nextPage={search.nextPage}
           onOpen={handleOpen}
         />
       )}

@@ -1,5 +1,6 @@
 import { dropEdit, editsOf } from '../stores/editStore';
 import { becomeGuest, becomeMember, useLibraryStore } from '../stores/libraryStore';
+import { useSearchStore } from '../stores/searchStore';
 import { callApi } from './api';
 import { callAsMember } from './memberCall';
 import { queryClient } from './queryCache';
@@ -25,6 +26,7 @@ async function clearMember() {
   const { ownerId } = useLibraryStore.getState();
   for (const id of Object.keys(editsOf(ownerId))) dropEdit(ownerId, id);
   becomeGuest();
+  useSearchStore.getState().forget();
   forgetCuratorReplies();
   await deleteToken();
 }

@@ -17,7 +17,8 @@ export async function mayLocate({ ask }) {
 export function currentFix() {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, FIX_TIMEOUT_MS, null);
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
+    // In a browser, expo-location would otherwise take a stored position of any age.
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced, maximumAge: 0 })
       .then(
         ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
         () => resolve(null),

@@ -12,6 +12,7 @@ export const useSearchStore = persistedStore(
     setText: (text) => set({ text }),
     setFilters: (filters) => set({ filters }),
     startWith: (filters) => set({ text: '', filters }),
+    forget: () => set({ text: '', recentSearches: [] }),
     remember: () =>
       set(({ text, recentSearches }) => ({
         recentSearches: [...new Set([text.trim(), ...recentSearches])]

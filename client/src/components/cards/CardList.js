@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 import usePhotosInView from '../../hooks/usePhotosInView';
 import { isGone } from '../../utils/cards';
 import { clockShape } from '../../utils/shapes';
+import ListEnd from '../ui/ListEnd';
 import CardRow from './CardRow';
 import ExperienceCard from './ExperienceCard';
 import HeartButton from './HeartButton';
@@ -26,8 +27,8 @@ export default function CardList({
   clock,
   header,
   empty,
+  nextPage,
   onRefresh,
-  onEndReached,
   onOpen,
 }) {
   const [isRefreshing, setRefreshing] = useState(false);
@@ -67,9 +68,10 @@ export default function CardList({
       ListHeaderComponent={header && <View onLayout={onHeaderLayout}>{header}</View>}
       onScroll={onScroll}
       ListEmptyComponent={empty}
+      ListFooterComponent={<ListEnd nextPage={nextPage} />}
       refreshing={isRefreshing}
       onRefresh={onRefresh && handleRefresh}
-      onEndReached={onEndReached}
+      onEndReached={nextPage?.load}
       onEndReachedThreshold={1.5}
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"
@@ -86,7 +88,7 @@ CardList.propTypes = {
   clock: clockShape.isRequired,
   header: PropTypes.node,
   empty: PropTypes.node,
+  nextPage: PropTypes.object,
   onRefresh: PropTypes.func,
-  onEndReached: PropTypes.func,
   onOpen: PropTypes.func.isRequired,
 };

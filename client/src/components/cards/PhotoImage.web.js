@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import { thumbHashToAverageRGBA } from 'thumbhash';
+import useRetriedUrl from '../../hooks/useRetriedUrl';
 
 const FILL = { position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: 'cover' };
 
@@ -12,10 +13,19 @@ function averageColour(thumbhash) {
 
 /** The placeholder is the photo's average colour, as drawing a blur in JavaScript stalls scrolling. */
 export default function PhotoImage({ url, thumbhash }) {
+  const { source, onError } = useRetriedUrl(url);
   return (
     <div style={{ ...FILL, background: thumbhash && averageColour(thumbhash) }}>
-      {url && (
-        <img alt="" src={url} decoding="async" loading="lazy" draggable={false} style={FILL} />
+      {source && (
+        <img
+          alt=""
+          src={source}
+          onError={onError}
+          decoding="async"
+          loading="lazy"
+          draggable={false}
+          style={FILL}
+        />
       )}
     </div>
   );

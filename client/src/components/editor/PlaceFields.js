@@ -29,6 +29,18 @@ export default function PlaceFields({ form, field, onChange }) {
     onChange({ lat: point.lat.toFixed(5), lng: point.lng.toFixed(5), town: name, province });
     setPlacing(false);
   }
+  /** A town and province that came from the old point are emptied, so that saving fills them from the new. */
+  const coordinate = (axis) => ({
+    ...field(axis),
+    onChange(text) {
+      const { name, province } = hasPin ? closestTown(pin).town : {};
+      onChange({
+        [axis]: text,
+        ...(form.town === name && { town: '' }),
+        ...(form.province === province && { province: null }),
+      });
+    },
+  });
   return (
     <>
       <Button
@@ -38,8 +50,13 @@ export default function PlaceFields({ form, field, onChange }) {
         onPress={() => setPlacing(true)}
       />
       <View className="flex-row gap-3">
-        <TextField className="flex-1" label="Latitude" autoCorrect={false} {...field('lat')} />
-        <TextField className="flex-1" label="Longitude" autoCorrect={false} {...field('lng')} />
+        <TextField className="flex-1" label="Latitude" autoCorrect={false} {...coordinate('lat')} />
+        <TextField
+          className="flex-1"
+          label="Longitude"
+          autoCorrect={false}
+          {...coordinate('lng')}
+        />
       </View>
       <TextField label="Address" {...field('address')} />
       <TextField label="Town" {...field('town')} />

@@ -17,6 +17,7 @@ export default function MapCanvas({
   onResize,
   onPressMarker,
   onRecentre,
+  children,
 }) {
   const [size, setSize] = useState(null);
   const handleLayout = ({
@@ -33,6 +34,7 @@ export default function MapCanvas({
   return (
     <View testID="map-frame" className="flex-1" onLayout={handleLayout}>
       {size && <Surface {...{ camera, size, markers, location, onMove, onPressMarker }} />}
+      {children}
       <View className="absolute bottom-4 right-3 items-center gap-2">
         <IconButton icon="add" label="Zoom in" className={CONTROL} onPress={() => zoom(1)} />
         <IconButton icon="remove" label="Zoom out" className={CONTROL} onPress={() => zoom(-1)} />
@@ -57,4 +59,5 @@ MapCanvas.propTypes = {
   onResize: PropTypes.func,
   onPressMarker: PropTypes.func,
   onRecentre: PropTypes.func,
+  children: PropTypes.node,
 };

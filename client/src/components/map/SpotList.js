@@ -4,8 +4,8 @@ import { useMemo } from 'react';
 import { useSearch } from '../../hooks/useDiscovery';
 import { measuredFrom } from '../../utils/cards';
 import { clockShape } from '../../utils/shapes';
-import Button from '../ui/Button';
 import CardRow from '../cards/CardRow';
+import ListEnd from '../ui/ListEnd';
 import Pending from '../ui/Pending';
 
 /** The items of a cluster that no zoom would part, found by searching around its middle. */
@@ -20,16 +20,14 @@ export default function SpotList({ bbox, query, location, clock, onOpen }) {
       radiusKm: (metresBetween(middle, { lat: north, lng: east }) + 1) / 1000,
     };
   }, [query, west, south, east, north]);
-  const { items, firstPage, hasFailed, refresh, loadMore } = useSearch(spotQuery, clock.now, true);
+  const { items, firstPage, hasFailed, refresh, nextPage } = useSearch(spotQuery, clock.now, true);
   if (!firstPage) return <Pending cards={1} hasFailed={hasFailed} onRetry={refresh} />;
   return (
     <>
       {items.map((card) => (
         <CardRow key={card.id} card={measuredFrom(location, card)} clock={clock} onOpen={onOpen} />
       ))}
-      {items.length < firstPage.total && (
-        <Button variant="plain" label="Show more" onPress={loadMore} />
-      )}
+      <ListEnd nextPage={nextPage} />
     </>
   );
 }

@@ -21,11 +21,17 @@ export default function FilterChips({ filters, onChange, onOpenSheet, children }
   const offered = [...QUICK_OPTIONS, ...tagOptions].filter(
     ([field, value]) => !isOn(filters, field, value),
   );
+  const active = activeOptions(filters);
   return (
-    <PillRow>
-      <Pill icon="options-outline" label="Filters" onPress={onOpenSheet} />
+    <PillRow resetKey={active.join()}>
+      <Pill
+        icon="options-outline"
+        label={active.length > 0 ? `Filters (${active.length})` : 'Filters'}
+        name="Filters"
+        onPress={onOpenSheet}
+      />
       {children}
-      {[...activeOptions(filters), ...offered].map(([field, value, label]) => {
+      {[...active, ...offered].map(([field, value, label]) => {
         const isChosen = isOn(filters, field, value);
         return (
           <Pill

@@ -3,6 +3,7 @@ import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
 import { useSearch } from '../../hooks/useDiscovery';
 import useSearchQuery from '../../hooks/useSearchQuery';
+import useTimeFilterRefresh from '../../hooks/useTimeFilterRefresh';
 import { useSearchStore } from '../../stores/searchStore';
 import { clockShape } from '../../utils/shapes';
 import FilterChips from './FilterChips';
@@ -18,6 +19,7 @@ export default function SearchFilters({ clock, children }) {
     [query],
   );
   const { firstPage } = useSearch(countsQuery, clock.now, isSheetOpen);
+  useTimeFilterRefresh(clock.now);
   return (
     <>
       <FilterChips filters={filters} onChange={setFilters} onOpenSheet={() => setSheetOpen(true)}>

@@ -1,10 +1,17 @@
 import PropTypes from 'prop-types';
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
-export default function PillRow({ children }) {
+/** A new `resetKey` goes back to the start. */
+export default function PillRow({ resetKey, children }) {
+  const row = useRef(null);
+  useEffect(() => {
+    if (resetKey) row.current.scrollTo({ x: 0 });
+  }, [resetKey]);
   return (
     <View>
       <ScrollView
+        ref={row}
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
@@ -16,4 +23,4 @@ export default function PillRow({ children }) {
   );
 }
 
-PillRow.propTypes = { children: PropTypes.node };
+PillRow.propTypes = { resetKey: PropTypes.string, children: PropTypes.node };
