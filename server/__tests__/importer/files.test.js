@@ -110,7 +110,7 @@ test('two budgets or two prices in a cell are not run together', async () => {
 test.each([
   ['two.csv', 'title,lat,LAT\nMill,-29,-30', 'Two columns'],
   ['none.csv', 'venue,lat\nMill,-29', '--map title'],
-  ['open.csv', 'title,lat\n"Mill,-29\nKiln,-30', 'Quote Not Closed'],
+  ['open.csv', 'title,lat\n"Mill,-29\nKiln,-30', 'quote is left open in the row after line 1'],
   ['old.xls', '', 'save it as .xlsx'],
   ['long.csv', `title\n${'Mill\n'.repeat(250_001)}`, '250,000 rows'],
 ])('%s is refused with its cause', async (name, content, cause) => {

@@ -73,6 +73,30 @@ function toTable([first, ...records]) {
   return { headings, records: records.filter(isData) };
 }
 
+function parseLines(text, delimiter, firstLine) {
+  let lastLine = 0;
+  try {
+    return parse(text, {
+      delimiter,
+      from_line: firstLine,
+      to: MOST_ROWS + 2,
+      relax_quotes: true,
+      relax_column_count: true,
+      ltrim: true,
+      skip_empty_lines: true,
+      skip_records_with_empty_values: true,
+      on_record(cells, { lines }) {
+        lastLine = lines;
+        return { where: `line ${lines - cells.join('').split('\n').length + 1}`, cells };
+      },
+    });
+  } catch (error) {
+    // The library names the file's last line, wherever the quote is.
+    if (error.code !== 'CSV_QUOTE_NOT_CLOSED') throw error;
+    throw new Error(`a quote is left open in the row after line ${lastLine}`);
+  }
+}
+
 function fromCsv(bytes, columnOf) {
   const text = toText(bytes).replace(/\r\n?/g, '\n');
   const lines = text.split('\n', LINES_ABOVE_HEADINGS);
@@ -84,20 +108,7 @@ function fromCsv(bytes, columnOf) {
     ),
   })).sort((a, b) => b.score - a.score);
 
-  const records = parse(text, {
-    delimiter,
-    from_line: index + 1,
-    to: MOST_ROWS + 2,
-    relax_quotes: true,
-    relax_column_count: true,
-    ltrim: true,
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-    on_record: (cells, { lines: lastLine }) => ({
-      where: `line ${lastLine - cells.join('').split('\n').length + 1}`,
-      cells,
-    }),
-  });
+  const records = parseLines(text, delimiter, index + 1);
   checkSize(0, records.length - 1);
   // A cell keeps its opening quote when that is not properly closed, and takes in the rows up to the next one.
   const hasSwallowedRows = (cell) =>
