@@ -68,7 +68,7 @@ export async function importRows(
     await inTransaction(db, async (transaction) => {
       const locked = await lockExperiences(
         transaction,
-        batch.map(({ id }) => id),
+        batch.flatMap(({ id }) => id ?? []),
       );
       const stored = new Map(locked.map((experience) => [experience.id, experience]));
       const changed = prepared.map((item) => judgeItem(item, stored.get(item.id), options, report));

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { UserError } from '../errors.js';
 import { doubtsAbout } from './doubts.js';
@@ -38,7 +39,7 @@ export function judgeItem(
       report.skipped.push(rows[0].label);
     } else {
       report[stored ? 'updated' : 'added']++;
-      return { ...experience, id, editedInApp: false };
+      return { ...experience, id: id ?? randomUUID(), editedInApp: false };
     }
   } catch (error) {
     if (!(error instanceof UserError)) throw error;

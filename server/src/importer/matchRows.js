@@ -1,5 +1,4 @@
 /** Works out which rows are one item, and which stored item that is. */
-import { randomUUID } from 'node:crypto';
 import { PlaceIndex, areApart, hasPoint } from './PlaceIndex.js';
 
 function groupRows(rows, defaults) {
@@ -31,8 +30,8 @@ function groupRows(rows, defaults) {
 }
 
 /**
- * `[{id, title, rows, isNew, isSeveralPlaces}]`, with the id of the stored item that the rows update, or a
- * new one. Rows are several places when one was copied and kept its id.
+ * `[{id, title, rows, isNew, isSeveralPlaces}]`, with the id of the stored item that the rows update, or
+ * else any that they give. Rows are several places when one was copied and kept its id.
  */
 export function matchRows(rows, storedPlaces, defaults) {
   const groups = groupRows(rows, defaults);
@@ -43,7 +42,7 @@ export function matchRows(rows, storedPlaces, defaults) {
   // A point is a surer claim than an address.
   for (const group of groups.toSorted((a, b) => hasPoint(b) - hasPoint(a))) {
     if (!storedIds.has(group.id))
-      group.id = stored.find(group, ({ id }) => !claimed.has(id))?.id ?? group.id ?? randomUUID();
+      group.id = stored.find(group, ({ id }) => !claimed.has(id))?.id ?? group.id;
     group.isNew = !storedIds.has(group.id);
     claimed.add(group.id);
   }

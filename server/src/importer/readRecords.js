@@ -10,9 +10,12 @@ import { UserError } from '../errors.js';
 const MOST_BYTES = 100_000_000;
 const MOST_ROWS = 250_000;
 const LINES_ABOVE_HEADINGS = 20;
+const BYTES_ABOVE_HEADINGS = 1_000_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 
 const toText = (bytes) => legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+// The parser works on bytes. A string kept beside them would take up to twice the file's size.
+const toUtf8Lines = (bytes) => Buffer.from(toText(bytes).replace(/\r\n?/g, '\n'));
 const isBlank = (cell) => cell.trim() === '';
 
 function checkSize(bytes, rows = 0) {
@@ -73,10 +76,10 @@ function toTable([first, ...records]) {
   return { headings, records: records.filter(isData) };
 }
 
-function parseLines(text, delimiter, firstLine) {
+function parseLines(utf8, delimiter, firstLine) {
   let lastLine = 0;
   try {
-    return parse(text, {
+    return parse(utf8, {
       delimiter,
       from_line: firstLine,
       to: MOST_ROWS + 2,
@@ -98,8 +101,8 @@ function parseLines(text, delimiter, firstLine) {
 }
 
 function fromCsv(bytes, columnOf) {
-  const text = toText(bytes).replace(/\r\n?/g, '\n');
-  const lines = text.split('\n', LINES_ABOVE_HEADINGS);
+  const utf8 = toUtf8Lines(bytes);
+  const lines = utf8.toString('utf8', 0, BYTES_ABOVE_HEADINGS).split('\n', LINES_ABOVE_HEADINGS);
   const [{ delimiter, index }] = DELIMITERS.map((mark) => ({
     delimiter: mark,
     ...findHeadings(
@@ -108,7 +111,7 @@ function fromCsv(bytes, columnOf) {
     ),
   })).sort((a, b) => b.score - a.score);
 
-  const records = parseLines(text, delimiter, index + 1);
+  const records = parseLines(utf8, delimiter, index + 1);
   checkSize(0, records.length - 1);
   // A cell keeps its opening quote when that is not properly closed, and takes in the rows up to the next one.
   const hasSwallowedRows = (cell) =>
