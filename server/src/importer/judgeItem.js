@@ -6,7 +6,7 @@ import { mergeValues } from './mergeRows.js';
 
 const LIST_NAMES = { occurrences: 'dates', repeats: 'repeats', photos: 'photos' };
 
-/** A list that was only partly read must not cost the item the rest of it. */
+/** A list that was only partly read must not cost the item the rest of it. A replaced sample keeps nothing. */
 function keepStoredLists(experience, stored, partLists, doubt) {
   if (!stored || stored.isSample !== experience.isSample) return;
   for (const field of partLists) {
