@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EmptyState from '../components/ui/EmptyState';
 import IconButton from '../components/ui/IconButton';
 import ItemRow from '../components/cards/ItemRow';
+import ListEnd from '../components/ui/ListEnd';
 import OfflineBanner from '../components/ui/OfflineBanner';
 import Pending from '../components/ui/Pending';
 import Pill from '../components/ui/Pill';
@@ -110,6 +111,7 @@ export default function CuratorScreen({ navigation }) {
         renderItem={renderItem}
         ListHeaderComponent={<View>{unsent}</View>}
         ListEmptyComponent={unsent.length === 0 ? empty : null}
+        ListFooterComponent={<ListEnd nextPage={list.nextPage} />}
         onEndReached={list.nextPage?.load}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -153,7 +153,7 @@ export default function SearchScreen({ navigation }) {
           clock={clock}
           header={header}
           empty={empty}
-          nextPage={search.nextPage}
+          nextPage={isSimilarShown ? null : search.nextPage}
           onOpen={handleOpen}
         />
       )}

@@ -34,11 +34,16 @@ export class PlaceIndex {
     this.placed.set(address, this.placed.has(address) ? null : place);
   }
 
+  /** Gives a point to the one place at its address that had none. */
+  givePoint(place, point) {
+    this.unplaced.delete(addressKey(place));
+    this.add(Object.assign(place, point));
+  }
+
   /** The nearest place with this title within reach, of those that pass a test. Without a point, the address decides. */
   find(place, passes = () => true) {
     if (!place.title) return undefined;
-    const unplaced = () =>
-      this.unplaced.get(addressKey(place))?.find((other) => !hasPoint(other) && passes(other));
+    const unplaced = () => this.unplaced.get(addressKey(place))?.find(passes);
     if (hasPoint(place)) return this.findNearest(place, passes) ?? unplaced();
     return unplaced() ?? [this.placed.get(addressKey(place))].find((only) => only && passes(only));
   }

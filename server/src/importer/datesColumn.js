@@ -118,7 +118,7 @@ function parseRange(text) {
   const [before, firstDay, ...rest] = withIsoDays(text).split(DAY);
   if (before.replace('from', '').trim() || !firstDay || rest.length > 3) unreadable(text, EXAMPLE);
   const [firstTime, lastTime] = [rest[0], rest[2]].map(trimJoiners);
-  const days = [firstDay, rest[1] ?? firstDay].map(checkedDay);
+  const days = [firstDay, rest[1] ?? firstDay];
 
   if (rest.length === 1 && firstTime) {
     const times = firstTime.replace('/', '-');

@@ -19,7 +19,7 @@ function groupRows(rows, defaults) {
     if (known) {
       known.rows.push(row);
       if (id && areApart(known, place)) known.isSeveralPlaces = true;
-      if (hasPoint(place) && !hasPoint(known)) byPlace.add(Object.assign(known, { lat, lng }));
+      if (hasPoint(place) && !hasPoint(known)) byPlace.givePoint(known, { lat, lng });
     } else {
       groups.push(place);
       byPlace.add(place);

@@ -9,8 +9,9 @@ import Button from '../ui/Button';
 /** Says why the map has no pins, and offers the way to what there is. */
 export default function NothingInView({ query, clock, onShowPlace, onShowList }) {
   const nearestQuery = useMemo(() => ({ ...query, limit: 1 }), [query]);
-  const { firstPage, items, isOutdated } = useSearch(nearestQuery, clock.now, true);
-  if (!firstPage || isOutdated) return null;
+  const { firstPage, items, isOutdated, isFromPhone } = useSearch(nearestQuery, clock.now, true);
+  // The phone's few cards cannot tell that there is nothing here.
+  if (!firstPage || isOutdated || isFromPhone) return null;
   const [nearest] = items;
   return (
     <View className="absolute inset-x-4 top-3 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 rounded-[10px] border border-line bg-card px-3">
