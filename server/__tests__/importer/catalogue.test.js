@@ -193,3 +193,20 @@ test('an item that loads, but perhaps not as it was meant, is listed with why', 
     ].map(expect.stringMatching),
   );
 });
+
+test('garbled text is named, and real accents and line breaks are not', async () => {
+  const { doubts } = await server.importText(`${HEADINGS},description
+    WÃªreld,food,R,-26,28,
+    Lost,food,R,-26,28,A caf\ufffd with a view
+    Pasted,food,R,-26,28,\x1b[31mRed
+    Quoted,food,R,-26,28,Oumaâ€™s rusks
+    SÃO TOMÉ,food,R,-26,28,"Wêreld’s café\nin Tshivenḓa and Kgoši"`);
+  expect(doubts).toEqual(
+    [
+      'title has garbled characters.*Ãª',
+      'Lost.*description has garbled',
+      'Pasted.*description has garbled',
+      'Quoted.*description has garbled',
+    ].map(expect.stringMatching),
+  );
+});

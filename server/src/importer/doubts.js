@@ -2,9 +2,17 @@ import { closestTown, hasEnded } from '@local-experiences/domain';
 import { followsDefault, outdatedFields } from './mergeRows.js';
 
 const FAR_FROM_TOWN_M = 100_000;
+const TEXT_FIELDS = ['title', 'description', 'address', 'town'];
+// What accents and quotes become when text passes between programs, and control codes.
+const GARBLED = /[ÂÃÅ]\P{ASCII}|â€|á[¸¹]|\ufffd|(?!\s)\p{Cc}/u;
 
 /** What a curator may not have meant by an item's rows, although they are valid. */
 export function* doubtsAbout(experience, stored, values, { publish, now }) {
+  for (const field of TEXT_FIELDS) {
+    const [garbled] = values[field]?.match(GARBLED) ?? [];
+    if (garbled)
+      yield `its ${field} has garbled characters, such as ${JSON.stringify(garbled)}; was the file saved in two encodings?`;
+  }
   if (experience.status === 'archived' && publish && !values.status)
     yield 'it stays archived until a status cell says otherwise';
   if (experience.status !== 'published') return;

@@ -13,6 +13,7 @@ const LINES_ABOVE_HEADINGS = 20;
 const BYTES_ABOVE_HEADINGS = 1_000_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 
+// Libraries that guess an encoding take Afrikaans for Polish, and read ê as ę.
 const toText = (bytes) => legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
 // The parser works on bytes. A string kept beside them would take up to twice the file's size.
 const toUtf8Lines = (bytes) => Buffer.from(toText(bytes).replace(/\r\n?/g, '\n'));
