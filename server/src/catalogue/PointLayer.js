@@ -1,10 +1,9 @@
 import { METRES_PER_DEGREE, toRadians } from '@local-experiences/domain';
-import KDBush from 'kdbush';
+import { buildTree, buildTreeAside } from './tree.js';
 
 // Flattened at a latitude beyond the country's, no two points seem further apart than they are.
 const LNG_SCALE = Math.cos(toRadians(36));
 const MOST_UNINDEXED = 400;
-const POINTS_PER_LEAF = 32;
 const SAMPLED_POINTS = 24;
 const MOST_SHARE_FOR_TREE = 0.4;
 
@@ -43,16 +42,32 @@ export class PointLayer {
   }
 
   build() {
-    const { table } = this;
-    this.indexed = table.everySlot().filter(this.includes);
-    this.isCurrent = new Uint8Array(table.size);
-    this.tree = new KDBush(this.indexed.length, POINTS_PER_LEAF);
-    for (let i = 0; i < this.indexed.length; i++) {
-      const slot = this.indexed[i];
-      this.isCurrent[slot] = 1;
-      this.tree.add(table.points[slot * 2 + 1] * LNG_SCALE, table.points[slot * 2]);
+    const { slots, coords } = this.gather();
+    this.adopt(slots, buildTree(coords));
+  }
+
+  /** The old tree answers meanwhile. The table must not change until this resolves. */
+  async rebuild() {
+    const { slots, coords } = this.gather();
+    this.adopt(slots, await buildTreeAside(coords));
+  }
+
+  gather() {
+    const { points } = this.table;
+    const slots = this.table.everySlot().filter(this.includes);
+    const coords = new Float64Array(slots.length * 2);
+    for (let i = 0; i < slots.length; i++) {
+      coords[i * 2] = points[slots[i] * 2 + 1] * LNG_SCALE;
+      coords[i * 2 + 1] = points[slots[i] * 2];
     }
-    this.tree.finish();
+    return { slots, coords };
+  }
+
+  adopt(slots, tree) {
+    this.indexed = slots;
+    this.tree = tree;
+    this.isCurrent = new Uint8Array(this.table.size);
+    for (let i = 0; i < slots.length; i++) this.isCurrent[slots[i]] = 1;
     this.unindexed.clear();
     this.staleCount = 0;
   }

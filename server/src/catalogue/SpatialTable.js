@@ -18,13 +18,16 @@ export class SpatialTable extends ListingTable {
     return slot;
   }
 
-  /** To be called after a round of changes. It builds one tree at most, so as not to hold up requests. */
+  /**
+   * To be called after a round of changes. The first call builds every tree at once. A later one
+   * may rebuild one, and then returns a promise that the next round must wait for.
+   */
   settle() {
     this.text.settle();
     if (this.layers)
       return Object.values(this.layers)
         .find((layer) => layer.isOutgrown)
-        ?.build();
+        ?.rebuild();
     const layers = Object.entries(LAYERS).map(([name, includes]) => [
       name,
       new PointLayer(this, (slot) => includes(this, slot)),

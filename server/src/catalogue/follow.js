@@ -17,7 +17,7 @@ export async function followCatalogue(db, log) {
     for await (const batch of readAhead(changes.ids, (ids) => readExperiences(db, ids))) {
       for (const experience of batch) catalogue.apply(experience);
     }
-    catalogue.table.settle();
+    await catalogue.table.settle();
     snapshot = changes.snapshot;
   }
   await applyChanges();
